@@ -1,0 +1,22 @@
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 6 });
+
+export function formatNumber(value) {
+  return NUMBER_FORMAT.format(value);
+}
+
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatMinutes(minutes) {
+  return `${formatNumber(minutes)} min`;
+}
+
+/** Joins the non-empty `parts` with a middle dot. */
+export function joinParts(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,0 +1,18 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const SHORT_DURATION_MS = 2500;
+const LONG_DURATION_MS = 6000;
+
+function presentToast(type, message, visibilityTime, onUndo) {
+  Toast.show({ type, text1: message, visibilityTime, props: { onUndo } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showToast(message, onUndo) {
+  presentToast('success', message, onUndo ? LONG_DURATION_MS : SHORT_DURATION_MS, onUndo);
+}
+
+export function showErrorToast(message) {
+  presentToast('error', message, LONG_DURATION_MS);
+}
