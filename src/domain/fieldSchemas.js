@@ -1,0 +1,92 @@
+// Field schemas shared by forms and import. Their messages are shown to the parent.
+import { z } from 'zod';
+
+import {
+  MAX_DATE,
+  MAX_LINE_LENGTH,
+  MAX_MEASURED_VALUE,
+  MAX_TEXT_LENGTH,
+  MIN_DATE,
+} from '../config/limits';
+import { shiftDate } from '../utils/dates';
+import { formatNumber } from '../utils/text';
+
+const DATE_MESSAGE = 'Choose a date from 1990 to 2100';
+const UTC_TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length;
+
+// A local date at either limit can fall on the adjacent UTC date.
+const MIN_TIMESTAMP = shiftDate(MIN_DATE, -1);
+const MAX_TIMESTAMP = shiftDate(MAX_DATE, 2);
+
+// SQLite on iOS truncates text at U+0000.
+function removeNullCharacters(text) {
+  return text.replaceAll('\0', '');
+}
+
+function convertToUtc(timestamp) {
+  const isUtc = timestamp.length === UTC_TIMESTAMP_LENGTH && timestamp.endsWith('Z');
+  return isUtc ? timestamp : new Date(timestamp).toISOString();
+}
+
+function defineText(maxLength, message) {
+  return z
+    .string(message)
+    .overwrite(removeNullCharacters)
+    .max(maxLength, `Use ${formatNumber(maxLength)} characters or fewer`);
+}
+
+export function defineRequiredText(message, maxLength = MAX_LINE_LENGTH) {
+  return defineText(maxLength, message).regex(/\S/, message);
+}
+
+export function defineOptional(schema) {
+  return schema.nullable().default(null);
+}
+
+export function defineEnum(labels, message = 'Choose one of the options') {
+  return z.enum(Object.keys(labels), message);
+}
+
+export function defineMinutes(maxMinutes) {
+  const message = `Enter 1 to ${formatNumber(maxMinutes)} minutes`;
+  return z.int(message).min(1, message).max(maxMinutes, message);
+}
+
+/**
+ * Adds a cross-field rule whose error is shown at `fieldName`. It runs even while other fields are
+ * invalid, so `isValid` must accept null values.
+ */
+export function addRule(schema, fieldName, message, isValid) {
+  return schema.refine(isValid, {
+    path: [fieldName],
+    message,
+    when: ({ value }) => typeof value === 'object' && value !== null,
+  });
+}
+
+export const idSchema = z.string().regex(/^[^\0]+$/);
+export const optionalLineSchema = defineOptional(defineText(MAX_LINE_LENGTH));
+export const optionalTextSchema = defineOptional(defineText(MAX_TEXT_LENGTH));
+
+export const dateSchema = z.iso
+  .date(DATE_MESSAGE)
+  .refine((date) => MIN_DATE <= date && date <= MAX_DATE, DATE_MESSAGE);
+
+export const timeSchema = z.iso.time({ precision: -1, message: 'Choose a time' });
+
+export const timestampSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite(convertToUtc);
+
+/** A timestamp that the parent chooses, and which therefore obeys the date limits. */
+export const boundedTimestampSchema = timestampSchema.refine(
+  (timestamp) => MIN_TIMESTAMP <= timestamp && timestamp < MAX_TIMESTAMP,
+  DATE_MESSAGE,
+);
+
+export const measuredValueSchema = z
+  .number('Enter a number, such as 74 or 7.5, with no thousands separator')
+  .refine(
+    (value) => Math.abs(value) <= MAX_MEASURED_VALUE,
+    `Enter a number up to ${formatNumber(MAX_MEASURED_VALUE)}`,
+  );

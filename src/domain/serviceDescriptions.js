@@ -1,0 +1,37 @@
+// Wording shared by the screens and the printed documents.
+import { MISSED_REASON_LABELS } from '../config/labels';
+import { formatDate, formatRange } from '../utils/dateFormat';
+import { formatMinutes, formatNumber } from '../utils/text';
+
+/** "2 × 30 min a week" if the usual length divides the plan, otherwise "60 min a week". */
+export function describePlan({ plannedMinutes, period, defaultSessionMinutes }) {
+  const sessionCount = plannedMinutes / defaultSessionMinutes;
+  if (!Number.isInteger(sessionCount)) return `${formatMinutes(plannedMinutes)} a ${period}`;
+  return `${sessionCount} × ${formatMinutes(defaultSessionMinutes)} a ${period}`;
+}
+
+export function describePlanDates({ startDate, endDate }) {
+  if (startDate && endDate) return formatRange({ startDate, endDate });
+  if (startDate) return `From ${formatDate(startDate)}`;
+  return endDate ? `Through ${formatDate(endDate)}` : 'No start or end date';
+}
+
+/** "50%", or why the totals have no percentage. */
+export function describePercentage({ percentage, isClosed }) {
+  if (percentage !== null) return `${formatNumber(percentage)}%`;
+  return isClosed ? 'No school' : 'Nothing planned';
+}
+
+export function describeMissedReason(reason) {
+  return MISSED_REASON_LABELS[reason] ?? 'No reason recorded';
+}
+
+export function describeInferredStart(inferredStartDate) {
+  return `No start date is set, so counting starts ${formatDate(inferredStartDate)}, the week of the first session.`;
+}
+
+/** Returns null when the all-dates figure equals that of the range. */
+export function describeAllDatesOutstanding({ outstandingMinutes, allDatesOutstandingMinutes }) {
+  if (outstandingMinutes === allDatesOutstandingMinutes) return null;
+  return `Over all dates, ${formatMinutes(allDatesOutstandingMinutes)} not made up.`;
+}
