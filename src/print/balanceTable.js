@@ -1,0 +1,33 @@
+import { BALANCE_LABELS } from '../config/labels';
+import { describeAllDatesOutstanding, describePlan } from '../domain/serviceDescriptions';
+import { formatRange } from '../utils/dateFormat';
+import { formatNumber } from '../utils/text';
+import { renderSecondaryText, renderTable } from './elements';
+import { html } from './html';
+
+const FIGURE_KEYS = Object.keys(BALANCE_LABELS);
+const COLUMNS = [
+  { heading: 'Service and dates counted' },
+  ...Object.values(BALANCE_LABELS).map((heading) => ({ heading, className: 'number' })),
+];
+
+function renderFigure(balance, key) {
+  if (!balance) return '–';
+  const hasPercentage = key === 'deliveredMinutes' && balance.percentage !== null;
+  const figure = formatNumber(balance[key]);
+  return hasPercentage ? html`<b>${figure} (${balance.percentage}%)</b>` : figure;
+}
+
+function renderServiceCell({ service, balance }) {
+  return html`<b>${service.name}</b> · ${describePlan(service)}
+    ${renderSecondaryText(balance ? formatRange(balance) : 'Nothing to count yet')}
+    ${renderSecondaryText(balance && describeAllDatesOutstanding(balance))}`;
+}
+
+export function renderBalanceTable(entries) {
+  const rows = entries.map((entry) => [
+    renderServiceCell(entry),
+    ...FIGURE_KEYS.map((key) => renderFigure(entry.balance, key)),
+  ]);
+  return html`<h2>Service minutes</h2>${renderTable(COLUMNS, rows)}`;
+}
