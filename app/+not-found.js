@@ -1,0 +1,1 @@
+export { RecordNotFound as default } from '../src/components/layout/RecordNotFound';

@@ -1,0 +1,40 @@
+import { Asset } from 'expo-asset';
+import { get, set } from 'idb-keyval';
+import initSqlJs from 'sql.js/dist/sql-wasm-browser';
+import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
+
+import { listAllChildren } from '../../src/db/children.repository';
+import { insertDataset } from '../../src/db/dataset.repository';
+import { initializeDatabase } from '../../src/db/initializeDatabase';
+import { updateSettings } from '../../src/db/settings.repository';
+import { runTransaction } from '../../src/db/transactions';
+import { openSqlJsDatabase } from '../sqlJsDatabase';
+
+const STORAGE_KEY = 'minutekeep.db';
+
+/** Opens the database that IndexedDB holds, and stores it again after each write. */
+export async function openBrowserDatabase() {
+  const SQL = await initSqlJs({ locateFile: () => Asset.fromModule(wasmAsset).uri });
+  let timer;
+
+  // Transactions are synchronous, so none is open when the timer fires.
+  function schedulePersistence() {
+    clearTimeout(timer);
+    timer = setTimeout(() => set(STORAGE_KEY, database.serializeSync()));
+  }
+
+  const database = openSqlJsDatabase(SQL, {
+    bytes: await get(STORAGE_KEY),
+    onWrite: schedulePersistence,
+  });
+  return database;
+}
+
+export function seedEmptyDatabase(database, dataset) {
+  initializeDatabase(database);
+  if (listAllChildren(database).length > 0) return;
+  runTransaction(database, () => {
+    insertDataset(database, dataset);
+    updateSettings(database, { disclaimerAccepted: true });
+  });
+}

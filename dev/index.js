@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { Root } from '../src/Root';
+
+// Each set of adapters is loaded only on its own platform, where its libraries exist.
+if (Platform.OS === 'web') {
+  const { createBrowserAdapters } = require('./browser/browserAdapters');
+  createBrowserAdapters().then((adapters) =>
+    registerRootComponent(() => <Root adapters={adapters} />),
+  );
+} else {
+  require('../index');
+}

@@ -1,0 +1,9 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+import { logHandledError } from '../utils/logging';
+
+export const haptics = {
+  playLightImpact() {
+    return impactAsync(ImpactFeedbackStyle.Light).catch(logHandledError);
+  },
+};

@@ -1,0 +1,64 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { PALETTE, TONES } from '../../theme/colors';
+import { SPACING } from '../../theme/metrics';
+import { ActionButton } from '../ui/ActionButton';
+import { AppText } from '../ui/AppText';
+import { Row } from '../ui/Flex';
+
+/**
+ * Is open while mounted. `onCancel` also handles the backdrop and Android's back button, unless
+ * `isDismissable` is false. Without `confirmLabel` it has only the cancel button.
+ */
+export function ConfirmationDialog({
+  title,
+  message,
+  cancelLabel = 'Cancel',
+  confirmLabel,
+  isDestructive = false,
+  isDismissable = true,
+  onCancel,
+  onConfirm,
+  style,
+  children,
+}) {
+  useAnnouncement(title);
+  return (
+    <Portal>
+      <Dialog
+        dismissable={isDismissable}
+        onDismiss={onCancel}
+        style={[styles.dialog, style]}
+        visible
+      >
+        <ScrollView contentContainerStyle={styles.content} style={styles.scroll}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          {message && <AppText color={PALETTE.secondaryText}>{message}</AppText>}
+          {children}
+        </ScrollView>
+        <Row gap={0} isWrapping style={styles.actions}>
+          <ActionButton label={cancelLabel} onPress={onCancel} variant="text" />
+          {confirmLabel && (
+            <ActionButton
+              label={confirmLabel}
+              onPress={onConfirm}
+              tone={isDestructive ? TONES.danger : TONES.brand}
+              variant="text"
+            />
+          )}
+        </Row>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { borderRadius: 20, maxHeight: '88%' },
+  scroll: { flexGrow: 0 },
+  content: { gap: SPACING.tight, paddingHorizontal: 22 },
+  actions: { justifyContent: 'flex-end', padding: SPACING.gap },
+});

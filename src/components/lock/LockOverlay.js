@@ -1,0 +1,85 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { WRITE_FAILURE_MESSAGE } from '../../config/messages';
+import { useLock } from '../../hooks/useAppLock';
+import { useBackBlock } from '../../hooks/useBackBlock';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useLockCapability } from '../../hooks/useLockCapability';
+import { saveSettings } from '../../services/settings.service';
+import { PALETTE } from '../../theme/colors';
+import { attemptWrite } from '../../utils/attemptWrite';
+import { FieldError } from '../forms/FieldFrame';
+import { ScreenFrame } from '../layout/ScreenFrame';
+import { ActionButton } from '../ui/ActionButton';
+import { AppLogo } from '../ui/AppLogo';
+import { CenteredMessage } from '../ui/CenteredMessage';
+import { describeUnlockMethods } from './describeUnlockMethods';
+
+const PROMPT_MESSAGE = 'Unlock Minutekeep';
+
+function UnlockPrompt({ capability }) {
+  const { authenticate } = useLock();
+  const methods = describeUnlockMethods(capability);
+  return (
+    <ScreenFrame
+      footer={<ActionButton label="Try again" onPress={() => authenticate(PROMPT_MESSAGE)} />}
+    >
+      <CenteredMessage
+        message={`Use your ${methods} to open your records.`}
+        picture={<AppLogo />}
+        title="Minutekeep is locked"
+      />
+    </ScreenFrame>
+  );
+}
+
+// Removing the passcode requires the passcode, so its absence implies the phone's owner.
+function MissingPasscodeNotice() {
+  const dependencies = useDependencies();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function disableLock() {
+    setHasFailed(!attemptWrite(() => saveSettings(dependencies, { lockEnabled: false })));
+  }
+
+  const footer = (
+    <>
+      <FieldError message={hasFailed ? WRITE_FAILURE_MESSAGE : null} />
+      <ActionButton label="Continue with the lock off" onPress={disableLock} />
+    </>
+  );
+  return (
+    <ScreenFrame footer={footer}>
+      <CenteredMessage
+        message="The lock uses your phone’s passcode, which has been removed. Set a passcode, then turn the lock on again in Settings."
+        picture={<AppLogo />}
+        title="This phone has no passcode"
+      />
+    </ScreenFrame>
+  );
+}
+
+/** Is mounted once per lock, so it prompts once per lock. */
+export function LockOverlay() {
+  const { authenticate } = useLock();
+  const capability = useLockCapability();
+  useBackBlock();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    authenticate(PROMPT_MESSAGE);
+  }, [authenticate]);
+
+  return (
+    <View aria-modal style={[StyleSheet.absoluteFill, styles.overlay]} testID="lock-overlay">
+      {capability?.hasPasscode === false ? (
+        <MissingPasscodeNotice />
+      ) : (
+        <UnlockPrompt capability={capability} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ overlay: { backgroundColor: PALETTE.page } });

@@ -1,0 +1,3 @@
+export function describeUnlockMethods(capability) {
+  return capability?.hasBiometrics ? 'fingerprint, face or phone passcode' : 'phone passcode';
+}

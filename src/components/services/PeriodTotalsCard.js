@@ -1,0 +1,92 @@
+import { useState } from 'react';
+
+import { listPeriods } from '../../domain/periods';
+import { describePercentage } from '../../domain/serviceDescriptions';
+import { useQuery } from '../../hooks/useQuery';
+import { readPeriodTotals } from '../../services/minutes.service';
+import { formatDateAs, formatPeriod, formatRange } from '../../utils/dateFormat';
+import { formatCount, formatNumber } from '../../utils/text';
+import { MinutesChart } from '../charts/MinutesChart';
+import { LinkButton } from '../ui/ActionButton';
+import { AppText } from '../ui/AppText';
+import { FigureTable } from '../ui/FigureTable';
+import { Panel } from '../ui/Panel';
+import { Segments } from '../ui/Segments';
+import { Stepper } from '../ui/Stepper';
+
+const PERIOD_TYPE_LABELS = { week: 'By week', month: 'By month' };
+const AXIS_PATTERNS = { week: 'MMM d', month: 'MMM yyyy' };
+const PERIODS_PER_PAGE = 12;
+
+function PeriodTable({ periodTotals, periodType, today }) {
+  const rows = periodTotals.map((totals) => [
+    formatPeriod(periodType, totals, today),
+    `${formatNumber(totals.deliveredMinutes)}/${formatNumber(totals.plannedMinutes)}`,
+    describePercentage(totals),
+    formatNumber(totals.missedMinutes),
+  ]);
+  return (
+    <FigureTable headings={['Dates', 'Delivered', 'Percent', 'Missed']} rows={rows.reverse()} />
+  );
+}
+
+/** Charts the weeks or months of `range`, a page at a time from the newest, with a table of the same. */
+export function PeriodTotalsCard({ service, range, today }) {
+  const [periodType, setPeriodType] = useState(service.period);
+  const [pageIndex, setPageIndex] = useState(0);
+  const [isTableVisible, setIsTableVisible] = useState(false);
+
+  const periods = listPeriods(periodType, range);
+  const endIndex = periods.length - pageIndex * PERIODS_PER_PAGE;
+  const startIndex = Math.max(0, endIndex - PERIODS_PER_PAGE);
+  const pageRange = {
+    startDate: periods[startIndex].startDate,
+    endDate: periods[endIndex - 1].endDate,
+  };
+  const periodTotals = useQuery(readPeriodTotals, service, periodType, pageRange);
+
+  function changePeriodType(value) {
+    setPeriodType(value);
+    setPageIndex(0);
+  }
+
+  return (
+    <Panel>
+      <Segments
+        label="Totals"
+        labels={PERIOD_TYPE_LABELS}
+        onChange={changePeriodType}
+        value={periodType}
+      />
+      {periods.length > PERIODS_PER_PAGE && (
+        <Stepper
+          label={formatRange(pageRange, today)}
+          nextLabel={`Later ${periodType}s`}
+          onNext={pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : undefined}
+          onPrevious={startIndex > 0 ? () => setPageIndex(pageIndex + 1) : undefined}
+          previousLabel={`Earlier ${periodType}s`}
+        />
+      )}
+      <MinutesChart
+        description={`Chart of minutes over ${formatCount(periodTotals.length, periodType)}. Show figures lists them.`}
+        endLabel={formatDateAs(periodTotals.at(-1).startDate, AXIS_PATTERNS[periodType])}
+        periodTotals={periodTotals}
+        startLabel={formatDateAs(pageRange.startDate, AXIS_PATTERNS[periodType])}
+      />
+      {periodType !== service.period && (
+        <AppText variant="caption">
+          Planned minutes are an estimate from the {service.period}ly plan.
+        </AppText>
+      )}
+      <LinkButton
+        aria-expanded={isTableVisible}
+        label={isTableVisible ? 'Hide figures' : 'Show figures'}
+        onPress={() => setIsTableVisible(!isTableVisible)}
+        style={{ marginVertical: -12 }}
+      />
+      {isTableVisible && (
+        <PeriodTable periodTotals={periodTotals} periodType={periodType} today={today} />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Row } from './Flex';
+
+export function SectionHeading({ title, accessory }) {
+  return (
+    <Row isSpread style={styles.heading}>
+      <AppText role="heading" style={styles.title} variant="heading">
+        {title}
+      </AppText>
+      {accessory}
+    </Row>
+  );
+}
+
+export function TitledSection({ title, accessory, children }) {
+  return (
+    <View>
+      <SectionHeading accessory={accessory} title={title} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: 2 },
+  title: { flexShrink: 1, paddingVertical: 8 },
+});
