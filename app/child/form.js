@@ -38,7 +38,8 @@ function getNewChildValues() {
 function describeDeletion(child, recordCounts) {
   const phrases = describeCounts(recordCounts);
   if (phrases.length === 0) return `${child.name} has no other records.`;
-  return `All of ${child.name}’s records will be deleted: ${phrases.join(', ')}.`;
+  const lines = phrases.map((phrase) => `• ${phrase}`);
+  return [`All of ${child.name}’s records will be deleted:`, ...lines].join('\n');
 }
 
 export default function ChildFormScreen() {

@@ -79,9 +79,10 @@ export default function MeetingFormScreen() {
       <ChoiceField label="Type" labels={MEETING_TYPE_LABELS} name="type" />
       <TextInputField
         label="Attendees"
+        multiline
         name="attendees"
-        nextField="concerns"
         placeholder="Names or roles"
+        style={{ minHeight: 72 }}
       />
       <TextInputField
         label="Concerns"

@@ -40,10 +40,10 @@ function PreparationForm({ preparation, today }) {
 
   const actions = (
     <>
-      <SubmitButton icon="share-outline" label="Create handout" onPress={createHandout} />
       <AppText style={{ textAlign: 'center' }} variant="caption">
-        Leaves out your private notes and the contact log.
+        The handout omits private notes and the contact log.
       </AppText>
+      <SubmitButton icon="share-outline" label="Create handout" onPress={createHandout} />
     </>
   );
   return (

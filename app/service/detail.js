@@ -5,7 +5,7 @@ import { RangeSelector } from '../../src/components/forms/RangeSelector';
 import { RecordNotFound } from '../../src/components/layout/RecordNotFound';
 import { ScreenFrame } from '../../src/components/layout/ScreenFrame';
 import { TitleBar } from '../../src/components/layout/TitleBar';
-import { BalanceCard, MissedReasonsCard } from '../../src/components/services/BalanceCard';
+import { BalanceCard } from '../../src/components/services/BalanceCard';
 import { PeriodTotalsCard } from '../../src/components/services/PeriodTotalsCard';
 import { EndedServiceNotice, ServiceActions } from '../../src/components/services/ServiceActions';
 import { SessionRow } from '../../src/components/services/SessionRow';
@@ -50,14 +50,13 @@ function ServiceDetail({ context }) {
       <RangeSelector isScrollable selection={selection} />
       {balance ? (
         <>
-          <BalanceCard balance={balance} serviceId={service.id} today={today} />
+          <BalanceCard balance={balance} service={service} today={today} />
           <PeriodTotalsCard
             key={balance.startDate + balance.endDate}
             range={balance}
             service={service}
             today={today}
           />
-          {balance.missedMinutes > 0 && <MissedReasonsCard balance={balance} />}
         </>
       ) : (
         <EmptyPanel
@@ -78,7 +77,7 @@ function ServiceDetail({ context }) {
       sessionCount > 0
         ? 'No sessions in these dates. Choose All to see every one.'
         : 'No sessions logged yet.',
-    renderRow: (session) => <SessionRow session={session} />,
+    renderRow: (session) => <SessionRow session={session} today={today} />,
   };
   const consequence =
     sessionCount > 0 &&
@@ -104,7 +103,7 @@ function ServiceDetail({ context }) {
       header={
         <TitleBar
           onEdit={() => openScreen('/service/form', params)}
-          subtitle={joinParts(describePlan(service), service.providerRole, service.setting)}
+          subtitle={joinParts(describePlan(service), service.setting ?? service.providerRole)}
           title={service.name}
         />
       }

@@ -17,60 +17,53 @@ import { revertToPriorPlan } from '../../src/services/servicePlan.service';
 import { TONES } from '../../src/theme/colors';
 import { openScreen } from '../../src/utils/navigation';
 
+function PlanRow({ plan, ...props }) {
+  return (
+    <ListRow hasChevron subtitle={describePlanDates(plan)} title={describePlan(plan)} {...props} />
+  );
+}
+
 export default function PlansScreen() {
   const { serviceId } = useLocalSearchParams();
   const context = useQuery(getServiceContext, serviceId);
   if (!context) return <RecordNotFound />;
 
-  const { service, priorPlans } = context;
+  const [latestPlan, ...earlierPlans] = listPlans(context).reverse();
+  const [previousPlan] = earlierPlans;
   const openServiceForm = () => openScreen('/service/form', { serviceId });
 
   return (
     <ScreenFrame
       footer={<ActionButton label="Change the plan" onPress={openServiceForm} />}
-      header={<TitleBar subtitle={service.name} title="Plans" />}
+      header={<TitleBar subtitle={context.service.name} title="Plans" />}
     >
       <ScrollContent>
         <RowGroup>
-          {listPlans(context)
-            .reverse()
-            .map(({ priorPlanId, plannedMinutes, ...dates }) => (
-              <ListRow
-                hasChevron
-                key={priorPlanId ?? serviceId}
-                onPress={
-                  priorPlanId
-                    ? () => openScreen('/service/plan-form', { serviceId, priorPlanId })
-                    : openServiceForm
-                }
-                status={
-                  !priorPlanId &&
-                  priorPlans.length > 0 && <StatusBadge label="Latest" tone={TONES.services} />
-                }
-                subtitle={describePlanDates(dates)}
-                title={describePlan({ ...service, plannedMinutes })}
-              />
-            ))}
+          <PlanRow
+            onPress={openServiceForm}
+            plan={latestPlan}
+            status={previousPlan && <StatusBadge label="Latest" tone={TONES.services} />}
+          />
+          {earlierPlans.map((plan) => (
+            <PlanRow
+              key={plan.priorPlanId}
+              onPress={() =>
+                openScreen('/service/plan-form', { serviceId, priorPlanId: plan.priorPlanId })
+              }
+              plan={plan}
+            />
+          ))}
         </RowGroup>
-        {priorPlans.length > 0 ? (
-          <RemoveLatestPlanButton context={context} />
-        ) : (
-          <InlineNotice message="When the IEP changes this service’s minutes, change the plan from that date. Earlier dates keep the old plan." />
+        <InlineNotice message="When the IEP changes this service’s minutes, change the plan from that date. Earlier dates keep the old plan." />
+        {previousPlan && (
+          <DeleteButton
+            consequence={`The plan before it, ${describePlan(previousPlan)}, will apply again.`}
+            deleteRecord={revertToPriorPlan}
+            id={previousPlan.priorPlanId}
+            recordName="latest plan"
+          />
         )}
       </ScrollContent>
     </ScreenFrame>
-  );
-}
-
-function RemoveLatestPlanButton({ context }) {
-  const { service, priorPlans } = context;
-  const { id, plannedMinutes } = priorPlans.at(-1);
-  return (
-    <DeleteButton
-      consequence={`The plan before it, ${describePlan({ ...service, plannedMinutes })}, will apply again.`}
-      deleteRecord={revertToPriorPlan}
-      id={id}
-      recordName="latest plan"
-    />
   );
 }

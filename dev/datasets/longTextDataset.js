@@ -1,7 +1,23 @@
 import { MAX_CHILD_NAME_LENGTH, MAX_LINE_LENGTH } from '../../src/config/limits';
 import { buildSampleDataset } from './sampleDataset';
 
-const TEXT_FIELDS = ['name', 'school', 'caseManager', 'providerRole', 'setting', 'area', 'text', 'unit', 'title', 'category', 'note', 'attendees', 'concerns', 'decisions', 'contactName'];
+const TEXT_FIELDS = [
+  'name',
+  'school',
+  'caseManager',
+  'providerRole',
+  'setting',
+  'area',
+  'text',
+  'unit',
+  'title',
+  'category',
+  'note',
+  'attendees',
+  'concerns',
+  'decisions',
+  'contactName',
+];
 const FILLER = ` with ${'Unbroken'.repeat(7)} and further words that continue well past one line`;
 
 /** The sample records with their text padded to the one-line limit, including an unbreakable word. */

@@ -43,7 +43,7 @@ test('plans', async ({ preview, capture }) => {
   await preview.press(/^Reading support/);
   await preview.press('Plans');
   await capture('service-plans');
-  await preview.press(/^3 × 30/);
+  await preview.press(/^90 min/);
   await capture('service-plan-form');
   await preview.goBack();
   await preview.press('Change the plan');

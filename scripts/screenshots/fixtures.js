@@ -4,14 +4,25 @@ import { MIN_TARGET_SIZE } from '../../src/theme/metrics';
 import { PreviewPage } from '../../test/e2e/PreviewPage';
 
 const ANIMATION_MS = 450;
-const CONTROL_SELECTOR = 'button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]';
+const CONTROL_SELECTOR =
+  'button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]';
 
 // Runs in the page. Icons and chart labels keep their size on a phone too.
 function scaleText(scale) {
   const elements = [...document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')]
-    .filter((element) => !element.dataset.isScaled && getComputedStyle(element).fontFamily !== 'ionicons')
-    .filter((element) => !element.parentElement.querySelector(':scope > svg[height="150"]') && !element.closest('[role=tab]'))
-    .map((element) => [element, getComputedStyle(element).fontSize, getComputedStyle(element).lineHeight]);
+    .filter(
+      (element) => !element.dataset.isScaled && getComputedStyle(element).fontFamily !== 'ionicons',
+    )
+    .filter(
+      (element) =>
+        !element.parentElement.querySelector(':scope > svg[height="150"]') &&
+        !element.closest('[role=tab]'),
+    )
+    .map((element) => [
+      element,
+      getComputedStyle(element).fontSize,
+      getComputedStyle(element).lineHeight,
+    ]);
   for (const [element, fontSize, lineHeight] of elements) {
     element.dataset.isScaled = 'true';
     element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
@@ -30,8 +41,13 @@ function listSmallControls(controls, minimumSize) {
 // Runs in the page. Returns false if nothing is left to scroll.
 function scrollDown() {
   const scroller = [...document.querySelectorAll('div')].findLast(
-    (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]') && getComputedStyle(element).overflowY === 'auto');
-  if (!scroller || scroller.scrollHeight - scroller.scrollTop - scroller.clientHeight < 100) return false;
+    (element) =>
+      element.checkVisibility() &&
+      !element.closest('[aria-hidden=true]') &&
+      getComputedStyle(element).overflowY === 'auto',
+  );
+  if (!scroller || scroller.scrollHeight - scroller.scrollTop - scroller.clientHeight < 100)
+    return false;
   scroller.scrollBy(0, scroller.clientHeight - 60);
   return true;
 }
@@ -47,9 +63,13 @@ export const test = base.extend({
         if (index > 0 && !(await page.evaluate(scrollDown))) break;
         await page.waitForTimeout(ANIMATION_MS);
         if (textScale > 1) await page.evaluate(scaleText, textScale);
-        await page.screenshot({ path: `screenshots/${label}/${name}${index > 0 ? `-${index + 1}` : ''}.png` });
+        await page.screenshot({
+          path: `screenshots/${label}/${name}${index > 0 ? `-${index + 1}` : ''}.png`,
+        });
       }
-      const smallControls = await page.locator(CONTROL_SELECTOR).evaluateAll(listSmallControls, MIN_TARGET_SIZE);
+      const smallControls = await page
+        .locator(CONTROL_SELECTOR)
+        .evaluateAll(listSmallControls, MIN_TARGET_SIZE);
       expect.soft(smallControls, `Controls under the minimum size on ${name}`).toEqual([]);
     });
   },

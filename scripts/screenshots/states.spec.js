@@ -40,14 +40,20 @@ test('a fresh install', async ({ preview, capture }) => {
 
 test('very long text', async ({ preview, capture }) => {
   await preview.open();
-  await preview.startFromBackup(serializeBackup(buildLongTextDataset(TODAY), `${TODAY}T12:00:00.000Z`));
+  await preview.startFromBackup(
+    serializeBackup(buildLongTextDataset(TODAY), `${TODAY}T12:00:00.000Z`),
+  );
   await preview.getText('Backup restored').waitFor({ state: 'hidden' });
   await capture('long-home');
   for (const tab of TABS) {
     await preview.openTab(tab);
     await capture(`long-${tab.toLowerCase()}`);
   }
-  for (const [tab, name] of [['Meetings', /Amendment/], ['Services', /^Speech/], ['Goals', /^Reading/]]) {
+  for (const [tab, name] of [
+    ['Meetings', /Amendment/],
+    ['Services', /^Speech/],
+    ['Goals', /^Reading/],
+  ]) {
     await preview.openTab(tab);
     await preview.press(name);
     await capture(`long-${tab.toLowerCase()}-detail`);

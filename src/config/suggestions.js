@@ -51,6 +51,13 @@ export const UNIT_SUGGESTIONS = [
   'rubric score',
 ];
 
+export const SINGULAR_UNITS = new Map([
+  ['words a minute', 'word a minute'],
+  ['times a day', 'time a day'],
+  ['minutes', 'minute'],
+  ['prompts', 'prompt'],
+]);
+
 export const SUPPORT_CATEGORY_SUGGESTIONS = [
   'Presentation',
   'Response',

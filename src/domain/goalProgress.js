@@ -1,13 +1,15 @@
 // `notes` are a goal's progress notes, newest first.
 import { RATING_LABELS } from '../config/labels';
+import { SINGULAR_UNITS } from '../config/suggestions';
 import { formatDate } from '../utils/dateFormat';
-import { formatNumber, joinParts } from '../utils/text';
+import { formatCount, formatNumber, joinParts } from '../utils/text';
 
 /** "74 words a minute" or "80%". Returns null for a null `value`. */
 export function formatMeasurement(value, unit) {
   if (value === null) return null;
   if (!unit) return formatNumber(value);
-  return unit === '%' ? `${formatNumber(value)}%` : `${formatNumber(value)} ${unit}`;
+  if (unit === '%') return `${formatNumber(value)}%`;
+  return formatCount(value, SINGULAR_UNITS.get(unit) ?? unit, unit);
 }
 
 export function getLatestValue(notes) {

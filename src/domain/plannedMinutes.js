@@ -10,11 +10,18 @@ export function convertMinutes(minutes, sourcePeriodType, targetPeriodType, divi
   return Math.round(numerator / (divisor * PERIODS_PER_YEAR[targetPeriodType]));
 }
 
-/** Returns the minutes per service period that apply on `date`. `priorPlans` are oldest first. */
-export function getPlanOnDate({ service, priorPlans }, date) {
+/** Returns the plan that applies on `date`, ignoring the service's dates. `priorPlans` are oldest first. */
+export function findPlan({ service, priorPlans }, date) {
+  const priorPlan = priorPlans.find((plan) => plan.endDate >= date);
+  return priorPlan ? { plannedMinutes: priorPlan.plannedMinutes, period: service.period } : service;
+}
+
+/** Returns the minutes per service period that apply on `date`, or 0 outside the service's dates. */
+function getPlanOnDate(history, date) {
+  const { service } = history;
   if (service.startDate && date < service.startDate) return 0;
   if (service.endDate && date > service.endDate) return 0;
-  return (priorPlans.find((plan) => plan.endDate >= date) ?? service).plannedMinutes;
+  return findPlan(history, date).plannedMinutes;
 }
 
 export function isInBreak(date, schoolBreaks) {

@@ -68,11 +68,12 @@ export function getRangeTotals(history, range, today) {
 
   const service = { ...history.service, ...serviceRange };
   const sessions = history.sessions.filter(({ date }) => isDateInRange(date, countedRange));
-  const periods = listPeriodTotals(
+  const fullPeriods = listPeriodTotals(
     { ...history, service, sessions },
     service.period,
     countedRange,
-  ).map((totals) => limitCurrentPlan(totals, today));
+  );
+  const periods = fullPeriods.map((totals) => limitCurrentPlan(totals, today));
   const plannedPeriods = periods.filter((totals) => totals.plannedMinutes > 0);
 
   const plannedMinutes = sumBy(periods, (totals) => totals.plannedMinutes);
@@ -91,6 +92,7 @@ export function getRangeTotals(history, range, today) {
     allDatesOutstandingMinutes: getOutstandingMinutes(history.sessionStatistics),
     unaccountedMinutes: Math.max(0, plannedMinutes - sumBy(plannedPeriods, getLoggedMinutes)),
     missedMinutesByReason: listMissedMinutesByReason(sessions),
+    isCurrentPlanLimited: periods.at(-1).plannedMinutes < fullPeriods.at(-1).plannedMinutes,
     inferredStartDate: history.service.startDate ? null : serviceRange.startDate,
   };
 }

@@ -31,6 +31,13 @@ function findSourceIndex(text, foldedIndex) {
   return sourceIndex;
 }
 
+function shortenPrefix(prefix) {
+  const characters = [...prefix];
+  if (characters.length <= EXCERPT_PREFIX_LENGTH) return prefix;
+  // The cut may fall inside a word, whose remainder is dropped.
+  return `…${characters.slice(-EXCERPT_PREFIX_LENGTH).join('').replace(/^\S* /, '')}`;
+}
+
 /** Returns the first match of `query` with the text around it on its line, or null. */
 export function findExcerpt(text, query) {
   const foldedQuery = foldText(query);
@@ -40,10 +47,8 @@ export function findExcerpt(text, query) {
   const foldedIndex = foldText(line).indexOf(foldedQuery);
   const startIndex = findSourceIndex(line, foldedIndex);
   const endIndex = findSourceIndex(line, foldedIndex + foldedQuery.length);
-  const prefixCharacters = [...line.slice(0, startIndex)];
-  const ellipsis = prefixCharacters.length > EXCERPT_PREFIX_LENGTH ? '…' : '';
   return {
-    prefix: ellipsis + prefixCharacters.slice(-EXCERPT_PREFIX_LENGTH).join(''),
+    prefix: shortenPrefix(line.slice(0, startIndex)),
     match: line.slice(startIndex, endIndex),
     suffix: [...line.slice(endIndex)].slice(0, EXCERPT_SUFFIX_LENGTH).join(''),
   };

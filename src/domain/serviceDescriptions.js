@@ -30,8 +30,13 @@ export function describeInferredStart(inferredStartDate) {
   return `No start date is set, so counting starts ${formatDate(inferredStartDate)}, the week of the first session.`;
 }
 
-/** Returns null when the all-dates figure equals that of the range. */
-export function describeAllDatesOutstanding({ outstandingMinutes, allDatesOutstandingMinutes }) {
-  if (outstandingMinutes === allDatesOutstandingMinutes) return null;
-  return `Over all dates, ${formatMinutes(allDatesOutstandingMinutes)} not made up.`;
+/** Returns the sentences without which `balance` could be misread, or an empty string. */
+export function describeBalanceCaveats(service, balance) {
+  const { isCurrentPlanLimited, outstandingMinutes, allDatesOutstandingMinutes } = balance;
+  const sentences = [
+    isCurrentPlanLimited && `This ${service.period} plans only what is logged so far.`,
+    outstandingMinutes !== allDatesOutstandingMinutes &&
+      `Over all dates, ${formatMinutes(allDatesOutstandingMinutes)} not made up.`,
+  ];
+  return sentences.filter(Boolean).join(' ');
 }

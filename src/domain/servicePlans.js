@@ -13,6 +13,8 @@ export function listPlans({ service, priorPlans }) {
   return [...priorPlans, service].map((plan, index) => ({
     priorPlanId: plan === service ? null : plan.id,
     plannedMinutes: plan.plannedMinutes,
+    period: service.period,
+    defaultSessionMinutes: plan.defaultSessionMinutes,
     startDate: index === 0 ? service.startDate : shiftDate(priorPlans[index - 1].endDate, 1),
     endDate: plan.endDate,
   }));

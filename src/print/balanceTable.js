@@ -1,5 +1,6 @@
 import { BALANCE_LABELS } from '../config/labels';
-import { describeAllDatesOutstanding, describePlan } from '../domain/serviceDescriptions';
+import { findPlan } from '../domain/plannedMinutes';
+import { describeBalanceCaveats, describePlan } from '../domain/serviceDescriptions';
 import { formatRange } from '../utils/dateFormat';
 import { formatNumber } from '../utils/text';
 import { renderSecondaryText, renderTable } from './elements';
@@ -18,10 +19,11 @@ function renderFigure(balance, key) {
   return hasPercentage ? html`<b>${figure} (${balance.percentage}%)</b>` : figure;
 }
 
-function renderServiceCell({ service, balance }) {
-  return html`<b>${service.name}</b> · ${describePlan(service)}
+function renderServiceCell(history) {
+  const { service, balance } = history;
+  return html`<b>${service.name}</b> · ${describePlan(balance ? findPlan(history, balance.endDate) : service)}
     ${renderSecondaryText(balance ? formatRange(balance) : 'Nothing to count yet')}
-    ${renderSecondaryText(balance && describeAllDatesOutstanding(balance))}`;
+    ${renderSecondaryText(balance && describeBalanceCaveats(service, balance))}`;
 }
 
 export function renderBalanceTable(entries) {

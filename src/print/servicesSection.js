@@ -25,8 +25,7 @@ import { html } from './html';
 
 function renderPlans(history) {
   const plans = listPlans(history).map(
-    ({ plannedMinutes, ...dates }) =>
-      html`<li>${describePlan({ ...history.service, plannedMinutes })} · ${describePlanDates(dates)}</li>`,
+    (plan) => html`<li>${describePlan(plan)} · ${describePlanDates(plan)}</li>`,
   );
   return html`<h4>${plans.length > 1 ? 'Plan changes' : 'Plan'}</h4><ul>${plans}</ul>`;
 }

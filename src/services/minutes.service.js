@@ -7,7 +7,7 @@ import { getService, listServices, listServicesInRange } from '../db/services.re
 import { countSessions, getSessionStatistics, listSessions } from '../db/sessions.repository';
 import { expandRange, getPeriod } from '../domain/periods';
 import { getPeriodTotals, listPeriodTotals } from '../domain/periodTotals';
-import { getPlanOnDate } from '../domain/plannedMinutes';
+import { findPlan } from '../domain/plannedMinutes';
 import { getRangeTotals } from '../domain/rangeTotals';
 import { isServiceEnded } from '../domain/servicePlans';
 import { isDateInRange } from '../utils/dates';
@@ -48,10 +48,10 @@ export function readPeriodTotals(database, service, periodType, range) {
 function readPeriodEntry(database, service, periodType, date) {
   const period = getPeriod(periodType, date);
   const history = readHistory(database, service, periodType, period);
-  const plannedMinutes = getPlanOnDate(history, date) || service.plannedMinutes;
+
   return {
     service,
-    plan: { ...service, plannedMinutes },
+    plan: findPlan(history, date),
     totals: getPeriodTotals(history, periodType, date),
   };
 }

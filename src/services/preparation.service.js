@@ -27,10 +27,7 @@ export function getPreparation(database, meetingId, today) {
     meeting,
     previousMeeting,
     range,
-    services: listBalances(database, child, range, today).map(({ service, balance }) => ({
-      service,
-      balance,
-    })),
+    services: listBalances(database, child, range, today),
     goals: listActiveGoals(database, child.id).map((goal) => ({
       goal,
       change: getGoalChange(goal, listProgressNotes(database, goal.id), sinceDate),

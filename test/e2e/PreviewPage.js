@@ -51,7 +51,11 @@ export class PreviewPage {
     const chooserPromise = this.page.waitForEvent('filechooser');
     await this.press(/^Import backup/);
     const chooser = await chooserPromise;
-    await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+    await chooser.setFiles({
+      name: 'backup.json',
+      mimeType: 'application/json',
+      buffer: Buffer.from(text),
+    });
   }
 
   /** Goes from a fresh install to Home with the records of the backup `text`. */

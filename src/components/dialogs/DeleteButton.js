@@ -39,7 +39,7 @@ export function DeleteButton({ recordName, id, deleteRecord, consequence, onDele
         <ConfirmationDialog
           confirmLabel="Delete"
           isDestructive
-          message={[consequence, 'This can’t be undone.'].filter(Boolean).join(' ')}
+          message={[consequence, 'This can’t be undone.'].filter(Boolean).join('\n\n')}
           onCancel={() => setIsConfirming(false)}
           onConfirm={confirmDeletion}
           title={`Delete this ${recordName}?`}

@@ -28,7 +28,7 @@ export function GoalOverview({ goal, notes }) {
             <Figure label="Baseline" tone={TONES.goals} value={goal.baselineValue} />
             <Figure label="Latest" tone={TONES.goals} value={latestValue} />
             <Figure label="Target" tone={TONES.goals} value={goal.targetValue} />
-            <AppText style={{ flexShrink: 1 }} variant="caption">
+            <AppText style={{ maxWidth: '100%' }} variant="caption">
               {goal.unit}
             </AppText>
           </Row>

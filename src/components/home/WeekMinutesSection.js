@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AREAS } from '../../config/areas';
 import { getPeriod } from '../../domain/periods';
-import { describePercentage, describePlan } from '../../domain/serviceDescriptions';
+import { describePercentage } from '../../domain/serviceDescriptions';
 import { TONES } from '../../theme/colors';
 import { RADII } from '../../theme/metrics';
 import { formatRange } from '../../utils/dateFormat';
@@ -19,10 +19,10 @@ function describeProgress({ plan, totals }) {
   const isUnlogged =
     totals.plannedMinutes > 0 && totals.deliveredMinutes + totals.missedMinutes === 0;
   return joinParts(
-    isUnlogged ? 'Nothing logged yet' : describePercentage(totals),
+    isUnlogged ? 'Nothing logged' : describePercentage(totals),
     totals.isEstimate &&
       totals.plannedMinutes > 0 &&
-      `estimate from ${describePlan({ ...plan, defaultSessionMinutes: null })}`,
+      `estimate of ${formatNumber(plan.plannedMinutes)} a month`,
   );
 }
 

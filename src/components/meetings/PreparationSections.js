@@ -1,6 +1,6 @@
 import { describeGoalChange, describeGoalTarget } from '../../domain/goalProgress';
 import { describeCoverage } from '../../domain/meetings';
-import { describeAllDatesOutstanding, describePercentage } from '../../domain/serviceDescriptions';
+import { describeBalanceCaveats, describePercentage } from '../../domain/serviceDescriptions';
 import { TONES } from '../../theme/colors';
 import { formatRange } from '../../utils/dateFormat';
 import { openScreen } from '../../utils/navigation';
@@ -29,7 +29,7 @@ function BalanceRow({ service, balance, today }) {
   if (!balance)
     return <ListRow onPress={openService} subtitle="Nothing to count yet" title={service.name} />;
 
-  const allDatesNote = describeAllDatesOutstanding(balance);
+  const caveats = describeBalanceCaveats(service, balance);
   return (
     <ListRow
       onPress={openService}
@@ -49,7 +49,7 @@ function BalanceRow({ service, balance, today }) {
         {formatNumber(balance.missedMinutes)} missed · {formatNumber(balance.outstandingMinutes)}{' '}
         not made up · {formatNumber(balance.unaccountedMinutes)} not accounted for
       </AppText>
-      {allDatesNote && <AppText variant="caption">{allDatesNote}</AppText>}
+      {caveats ? <AppText variant="caption">{caveats}</AppText> : null}
     </ListRow>
   );
 }

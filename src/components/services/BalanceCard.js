@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { BALANCE_LABELS } from '../../config/labels';
 import {
-  describeAllDatesOutstanding,
+  describeBalanceCaveats,
   describeInferredStart,
   describeMissedReason,
   describePercentage,
@@ -11,7 +11,7 @@ import { TONES } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import { formatRange } from '../../utils/dateFormat';
 import { openScreen } from '../../utils/navigation';
-import { formatMinutes, formatNumber } from '../../utils/text';
+import { formatNumber, joinParts } from '../../utils/text';
 import { LinkButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { Figure } from '../ui/Figure';
@@ -20,9 +20,16 @@ import { Panel } from '../ui/Panel';
 
 const HEADLINE_KEYS = ['deliveredMinutes', 'plannedMinutes', 'missedMinutes', 'makeupMinutes'];
 
-export function BalanceCard({ serviceId, balance, today }) {
-  const { percentage, outstandingMinutes, unaccountedMinutes, inferredStartDate } = balance;
-  const allDatesNote = describeAllDatesOutstanding(balance);
+export function BalanceCard({ service, balance, today }) {
+  const {
+    percentage,
+    outstandingMinutes,
+    unaccountedMinutes,
+    missedMinutesByReason,
+    inferredStartDate,
+  } = balance;
+  const isStartInferred = inferredStartDate !== null && inferredStartDate >= balance.startDate;
+  const caveats = describeBalanceCaveats(service, balance);
   return (
     <Panel style={styles.card} tone={TONES.services}>
       <Row gap={SPACING.gap} isSpread>
@@ -43,18 +50,30 @@ export function BalanceCard({ serviceId, balance, today }) {
           </AppText>
           {` · ${formatNumber(outstandingMinutes)} not made up · ${formatNumber(unaccountedMinutes)} not accounted for`}
         </AppText>
+        {missedMinutesByReason.length > 0 && (
+          <AppText variant="caption">
+            <AppText color={TONES.followUps.figure} variant="captionStrong">
+              Missed:{' '}
+            </AppText>
+            {joinParts(
+              ...missedMinutesByReason.map(
+                ({ reason, minutes }) => `${describeMissedReason(reason)} ${formatNumber(minutes)}`,
+              ),
+            )}
+          </AppText>
+        )}
         <AppText variant="caption">
-          Minutes counted {formatRange(balance, today)}. {allDatesNote}
+          Minutes counted {formatRange(balance, today)}. {caveats}
         </AppText>
-        {inferredStartDate >= balance.startDate && (
+        {isStartInferred && (
           <AppText variant="caption">{describeInferredStart(inferredStartDate)}</AppText>
         )}
         <Row isSpread style={styles.links}>
           <LinkButton label="How it’s counted" onPress={() => openScreen('/service/counting')} />
-          {inferredStartDate >= balance.startDate && (
+          {isStartInferred && (
             <LinkButton
               label="Set a start date"
-              onPress={() => openScreen('/service/form', { serviceId })}
+              onPress={() => openScreen('/service/form', { serviceId: service.id })}
             />
           )}
         </Row>
@@ -63,26 +82,7 @@ export function BalanceCard({ serviceId, balance, today }) {
   );
 }
 
-export function MissedReasonsCard({ balance }) {
-  return (
-    <Panel style={styles.reasons}>
-      <AppText role="heading" variant="overline">
-        Missed, by reason
-      </AppText>
-      {balance.missedMinutesByReason.map(({ reason, minutes }) => (
-        <Row accessible isSpread key={reason ?? 'none'} role="summary">
-          <AppText>{describeMissedReason(reason)}</AppText>
-          <AppText color={TONES.followUps.figure} variant="strong">
-            {formatMinutes(minutes)}
-          </AppText>
-        </Row>
-      ))}
-    </Panel>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { gap: SPACING.tight, paddingBottom: 2, paddingTop: 10 },
   links: { marginTop: -4 },
-  reasons: { gap: 6 },
 });

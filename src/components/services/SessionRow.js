@@ -1,8 +1,9 @@
 import { MISSED_REASON_LABELS, SESSION_STATUS_LABELS } from '../../config/labels';
 import { TONES } from '../../theme/colors';
-import { formatDateAs } from '../../utils/dateFormat';
+import { formatRelativeDate } from '../../utils/dateFormat';
 import { openScreen } from '../../utils/navigation';
 import { formatMinutes, joinParts } from '../../utils/text';
+import { AppText } from '../ui/AppText';
 import { DateBadge, StatusBadge } from '../ui/Badges';
 import { ListRow } from '../ui/ListRow';
 
@@ -12,7 +13,7 @@ const STATUS_STYLES = {
   makeup: { icon: 'refresh', tone: TONES.supports },
 };
 
-export function SessionRow({ session }) {
+export function SessionRow({ session, today }) {
   const { id, date, minutes, status, missedReason, note } = session;
   return (
     <ListRow
@@ -20,11 +21,16 @@ export function SessionRow({ session }) {
       onPress={() => openScreen('/session/form', { sessionId: id })}
       status={<StatusBadge label={SESSION_STATUS_LABELS[status]} {...STATUS_STYLES[status]} />}
       subtitle={joinParts(
-        formatDateAs(date, 'EEE, MMM d, yyyy'),
+        formatRelativeDate(date, today),
         status === 'missed' && MISSED_REASON_LABELS[missedReason],
-        note,
       )}
       title={formatMinutes(minutes)}
-    />
+    >
+      {note ? (
+        <AppText numberOfLines={2} variant="caption">
+          {note}
+        </AppText>
+      ) : null}
+    </ListRow>
   );
 }

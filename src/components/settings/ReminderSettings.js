@@ -24,7 +24,7 @@ export function ReminderSettings({ settings, onChange }) {
   return (
     <Panel>
       <SwitchRow
-        description="For follow-ups that you set a reminder on"
+        description="Notifications for follow-ups"
         label="Reminders"
         leading={<IconBadge icon="notifications" tone={TONES.followUps} />}
         onChange={toggleReminders}

@@ -32,14 +32,8 @@ export function ListRow({
           <View style={styles.summary}>
             <View style={styles.text}>
               {overline}
-              <AppText numberOfLines={3} variant="strong">
-                {title}
-              </AppText>
-              {subtitle ? (
-                <AppText numberOfLines={3} variant="caption">
-                  {subtitle}
-                </AppText>
-              ) : null}
+              <AppText variant="strong">{title}</AppText>
+              {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
             </View>
             {status}
           </View>
