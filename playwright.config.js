@@ -8,6 +8,7 @@ function defineScreenshotProject(label, width, textScale = 1) {
   return {
     name: `screenshots-${label}`,
     testDir: 'scripts/screenshots',
+    testIgnore: 'documents.spec.js',
     metadata: { label, textScale },
     use: { viewport: { width, height: width < 360 ? 640 : 844 }, deviceScaleFactor: 2 },
   };
@@ -27,6 +28,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'benchmark', testDir: 'scripts/benchmark', timeout: 900_000 },
+    { name: 'screenshots-documents', testMatch: 'scripts/screenshots/documents.spec.js' },
     defineScreenshotProject('320', 320),
     defineScreenshotProject('390', 390),
     defineScreenshotProject('430', 430),

@@ -18,9 +18,11 @@ const UTC_TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length;
 const MIN_TIMESTAMP = shiftDate(MIN_DATE, -1);
 const MAX_TIMESTAMP = shiftDate(MAX_DATE, 2);
 
-// SQLite on iOS truncates text at U+0000.
-function removeNullCharacters(text) {
-  return text.replaceAll('\0', '');
+const NULL_OR_SURROGATE_PATTERN = /\0|[\ud800-\udbff][\udc00-\udfff]?|[\udc00-\udfff]/g;
+
+// SQLite on iOS truncates text at U+0000, and UTF-8 cannot encode an unpaired surrogate.
+function removeUnstorableCharacters(text) {
+  return text.replace(NULL_OR_SURROGATE_PATTERN, (match) => (match.length === 2 ? match : ''));
 }
 
 function convertToUtc(timestamp) {
@@ -31,7 +33,7 @@ function convertToUtc(timestamp) {
 function defineText(maxLength, message) {
   return z
     .string(message)
-    .overwrite(removeNullCharacters)
+    .overwrite(removeUnstorableCharacters)
     .max(maxLength, `Use ${formatNumber(maxLength)} characters or fewer`);
 }
 
@@ -64,7 +66,10 @@ export function addRule(schema, fieldName, message, isValid) {
   });
 }
 
-export const idSchema = z.string().regex(/^[^\0]+$/);
+export const idSchema = z
+  .string()
+  .min(1)
+  .refine((id) => removeUnstorableCharacters(id) === id);
 export const optionalLineSchema = defineOptional(defineText(MAX_LINE_LENGTH));
 export const optionalTextSchema = defineOptional(defineText(MAX_TEXT_LENGTH));
 
