@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
 
 import { TextBox } from '../src/components/forms/TextBox';
 import { ScreenFrame } from '../src/components/layout/ScreenFrame';
@@ -29,10 +28,8 @@ export default function SearchScreen() {
     </TitleBar>
   );
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <ScreenFrame header={header}>
-        <SearchResults childId={childId} query={query} />
-      </ScreenFrame>
-    </KeyboardAvoidingView>
+    <ScreenFrame header={header}>
+      <SearchResults childId={childId} query={query} />
+    </ScreenFrame>
   );
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
 
 import { BusyOverlay } from '../../src/components/dialogs/BusyOverlay';
 import { FieldFrame } from '../../src/components/forms/FieldFrame';
@@ -47,27 +46,25 @@ export default function DeleteAllScreen() {
     />
   );
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <ScreenFrame footer={deleteButton} header={<TitleBar isForm title="Delete all data" />}>
-        <ScrollContent>
-          <InlineNotice
-            icon="alert-circle"
-            message="This erases every child’s records, all drafts, reminders and settings from this phone. Only a backup can bring the records back."
-            tone={TONES.danger}
+    <ScreenFrame footer={deleteButton} header={<TitleBar isForm title="Delete all data" />}>
+      <ScrollContent>
+        <InlineNotice
+          icon="alert-circle"
+          message="This erases every child’s records, all drafts, reminders and settings from this phone. Only a backup can bring the records back."
+          tone={TONES.danger}
+        />
+        <FieldFrame label={INPUT_LABEL}>
+          <TextBox
+            autoCapitalize="characters"
+            autoCorrect={false}
+            label={INPUT_LABEL}
+            onChangeText={setText}
+            returnKeyType="done"
+            value={text}
           />
-          <FieldFrame label={INPUT_LABEL}>
-            <TextBox
-              autoCapitalize="characters"
-              autoCorrect={false}
-              label={INPUT_LABEL}
-              onChangeText={setText}
-              returnKeyType="done"
-              value={text}
-            />
-          </FieldFrame>
-        </ScrollContent>
-        {busyMessage && <BusyOverlay message={busyMessage} />}
-      </ScreenFrame>
-    </KeyboardAvoidingView>
+        </FieldFrame>
+      </ScrollContent>
+      {busyMessage && <BusyOverlay message={busyMessage} />}
+    </ScreenFrame>
   );
 }

@@ -69,9 +69,9 @@ export function insertDataset(database, dataset) {
   for (const { key, upsertAll } of RECORD_TABLES) upsertAll(database, dataset[key]);
 }
 
-/** Every other record and every draft belongs to a child, so the deletion cascades to all. */
+/** Deletes referencing tables first, which is faster than a cascade. Drafts go with their child. */
 export function deleteDataset(database) {
-  database.execSync('DELETE FROM children');
+  for (const { name } of [...RECORD_TABLES].reverse()) database.execSync(`DELETE FROM ${name}`);
 }
 
 /** Returns, per collection, `totalCount` and the `newerCount` of rows changed after `timestamp`. */

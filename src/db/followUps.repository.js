@@ -1,4 +1,5 @@
 import { buildSearchText } from '../domain/search';
+import { toTimestampBounds } from '../utils/dates';
 import { runForEach, selectAll, selectFirst } from './rows';
 
 const COLUMNS = `id, child_id, meeting_id, title, type, due_date, completed_at, reminder_at,
@@ -51,8 +52,17 @@ export function listOpenFollowUps(database, childId) {
   );
 }
 
-/** Lists completed follow-ups, last completed first. A negative `limit` lists all. */
-export function listCompletedFollowUps(database, childId, limit = -1) {
+export function listFollowUpsCompletedInRange(database, childId, range) {
+  return selectAll(
+    database,
+    `SELECT ${SELECTED_COLUMNS} FROM follow_ups
+     WHERE child_id = ? AND completed_at >= ? AND completed_at < ? ORDER BY completed_at DESC`,
+    [childId, ...toTimestampBounds(range)],
+  );
+}
+
+/** Lists completed follow-ups, last completed first. */
+export function listCompletedFollowUps(database, childId, limit) {
   return selectAll(
     database,
     `SELECT ${SELECTED_COLUMNS} FROM follow_ups WHERE child_id = ? AND completed_at IS NOT NULL

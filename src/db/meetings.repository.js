@@ -1,5 +1,6 @@
 import { MEETING_TITLES } from '../config/labels';
 import { buildSearchText } from '../domain/search';
+import { toTimestampBounds } from '../utils/dates';
 import { runForEach, selectAll, selectFirst } from './rows';
 
 const COLUMNS = `id, child_id, date_time, type, attendees, concerns, decisions, notes,
@@ -47,8 +48,17 @@ export function listAllMeetings(database) {
   return selectAll(database, `SELECT ${COLUMNS} FROM meetings ORDER BY rowid`);
 }
 
-/** Lists meetings newest first. A negative `limit` lists all. */
-export function listMeetings(database, childId, limit = -1) {
+export function listMeetingsInRange(database, childId, range) {
+  return selectAll(
+    database,
+    `SELECT ${COLUMNS} FROM meetings WHERE child_id = ? AND date_time >= ? AND date_time < ?
+     ORDER BY date_time DESC`,
+    [childId, ...toTimestampBounds(range)],
+  );
+}
+
+/** Lists meetings newest first. */
+export function listMeetings(database, childId, limit) {
   return selectAll(
     database,
     `SELECT ${COLUMNS} FROM meetings WHERE child_id = ? ORDER BY date_time DESC LIMIT ?`,

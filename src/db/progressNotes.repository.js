@@ -48,6 +48,17 @@ export function listProgressNotes(database, goalId, limit = -1) {
   );
 }
 
+/** Lists the printed fields of every note of the child's goals, newest first within each goal. */
+export function listProgressHistory(database, childId) {
+  return selectAll(
+    database,
+    `SELECT goal_id, date, rating, source, measured_value, note FROM progress_notes
+     WHERE goal_id IN (SELECT id FROM goals WHERE child_id = ?)
+     ORDER BY goal_id DESC, date DESC, rowid DESC`,
+    [childId],
+  );
+}
+
 /** Returns the newest note of any of the child's goals. The subquery reads one note per goal. */
 export function getLatestProgressNote(database, childId) {
   return selectFirst(

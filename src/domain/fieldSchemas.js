@@ -18,11 +18,12 @@ const UTC_TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length;
 const MIN_TIMESTAMP = shiftDate(MIN_DATE, -1);
 const MAX_TIMESTAMP = shiftDate(MAX_DATE, 2);
 
-const NULL_OR_SURROGATE_PATTERN = /\0|[\ud800-\udbff][\udc00-\udfff]?|[\udc00-\udfff]/g;
+const SPECIAL_CHARACTER_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\0\ufeff\ud800-\udfff]/g;
 
-// SQLite on iOS truncates text at U+0000, and UTF-8 cannot encode an unpaired surrogate.
+// SQLite on iOS truncates text at U+0000, decoders drop a leading U+FEFF, and UTF-8 cannot encode an
+// unpaired surrogate. A match of length 2 is a valid pair.
 function removeUnstorableCharacters(text) {
-  return text.replace(NULL_OR_SURROGATE_PATTERN, (match) => (match.length === 2 ? match : ''));
+  return text.replace(SPECIAL_CHARACTER_PATTERN, (match) => (match.length === 2 ? match : ''));
 }
 
 function convertToUtc(timestamp) {

@@ -14,7 +14,7 @@ const DENSE_POINT_COUNT = 40;
 function createScale(minimum, maximum, outputStart, outputEnd) {
   return (value) => {
     const fraction = maximum === minimum ? 0.5 : (value - minimum) / (maximum - minimum);
-    return outputStart + fraction * (outputEnd - outputStart);
+    return Math.round(outputStart + fraction * (outputEnd - outputStart));
   };
 }
 
@@ -94,13 +94,7 @@ export function layOutProgressChart(goal, notes, metric, { width, height }) {
   const points = plottedNotes.map((note, index) => {
     const x = scaleX(countDaysBetween(firstDate, note.date));
     const y = scaleY(values[index]);
-    return {
-      id: note.id,
-      x,
-      y,
-      source: note.source,
-      markerPath: getMarkerPath(note.source, x, y, radius),
-    };
+    return { x, y, source: note.source, markerPath: getMarkerPath(note.source, x, y, radius) };
   });
 
   return {

@@ -1,3 +1,4 @@
+const STRAIGHT_QUOTES = { '‘': "'", '’': "'", '“': '"', '”': '"' };
 const EXCERPT_PREFIX_LENGTH = 24;
 const EXCERPT_SUFFIX_LENGTH = 120;
 
@@ -8,9 +9,7 @@ const EXCERPT_SUFFIX_LENGTH = 120;
 export function foldText(text) {
   return text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
+    .replace(/[\u0300-\u036f‘’“”]/g, (character) => STRAIGHT_QUOTES[character] ?? '')
     .toLowerCase();
 }
 

@@ -4,13 +4,15 @@ import { AppState } from 'react-native';
 import { getSettings } from '../db/settings.repository';
 import { hasLockTimeoutElapsed } from '../domain/lockTimeout';
 import { createAuthenticator } from '../services/lock.service';
+import { saveSettings } from '../services/settings.service';
+import { attemptWrite } from '../utils/attemptWrite';
 import { logHandledError } from '../utils/logging';
 import { useDependencies } from './useDependencies';
 import { useQuery } from './useQuery';
 
 export const LockContext = createContext(null);
 
-/** Returns { isLocked, authenticate }. A successful `authenticate(promptMessage)` unlocks. */
+/** Returns the result of useAppLock. A successful `authenticate(promptMessage)` unlocks. */
 export function useLock() {
   return use(LockContext);
 }
@@ -21,7 +23,8 @@ function readClocks() {
 
 /** Owns the lock state. The root layout calls it once and provides the result as LockContext. */
 export function useAppLock() {
-  const { authentication, screenCapture } = useDependencies();
+  const dependencies = useDependencies();
+  const { authentication, screenCapture } = dependencies;
   const { lockEnabled } = useQuery(getSettings);
   const [isAuthenticated, setIsAuthenticated] = useState(!lockEnabled);
   const [requestAuthentication] = useState(() => createAuthenticator(authentication));
@@ -56,6 +59,15 @@ export function useAppLock() {
     [requestAuthentication],
   );
 
+  // Opens even if the setting cannot be written, so that a full disk never shuts the parent out.
+  const continueWithoutPasscode = useCallback(() => {
+    attemptWrite(() => saveSettings(dependencies, { lockEnabled: false }));
+    setIsAuthenticated(true);
+  }, [dependencies]);
+
   const isLocked = lockEnabled && !isAuthenticated;
-  return useMemo(() => ({ isLocked, authenticate }), [isLocked, authenticate]);
+  return useMemo(
+    () => ({ isLocked, authenticate, continueWithoutPasscode }),
+    [isLocked, authenticate, continueWithoutPasscode],
+  );
 }

@@ -7,6 +7,7 @@ class Markup {
 }
 
 function renderValue(value) {
+  if (typeof value === 'number') return value;
   if (value instanceof Markup) return value.source;
   if (Array.isArray(value)) return value.map(renderValue).join('');
   if (value === null || value === undefined || value === false) return '';

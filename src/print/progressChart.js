@@ -21,11 +21,11 @@ function renderLegendEntry(source) {
   return html`<svg width="12" height="11">${marker}</svg> ${PROGRESS_SOURCE_LABELS[source]} &nbsp; `;
 }
 
-/** Charts the measured values if there are any, else the ratings. */
+/** Charts the measured values if there are any, else the ratings if there are several. */
 export function renderProgressChart(goal, notes) {
   const chart =
     layOutProgressChart(goal, notes, 'measurement', SIZE) ??
-    layOutProgressChart(goal, notes, 'rating', SIZE);
+    (notes.length > 1 && layOutProgressChart(goal, notes, 'rating', SIZE));
   if (!chart) return null;
   return html`<figure>
     <svg width="${SIZE.width}" height="${SIZE.height}" font-size="11" fill="${PRINT_COLORS.secondaryText}">

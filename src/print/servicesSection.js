@@ -11,7 +11,7 @@ import {
 } from '../domain/serviceDescriptions';
 import { listPlans } from '../domain/servicePlans';
 import { groupBy } from '../utils/arrays';
-import { formatDate, formatDateAs, formatPeriod, formatRange } from '../utils/dateFormat';
+import { formatDate, formatPeriod, formatRange, formatWeekdayDate } from '../utils/dateFormat';
 import { isDateInRange } from '../utils/dates';
 import { formatMinutes, formatNumber, joinParts } from '../utils/text';
 import {
@@ -43,7 +43,7 @@ function renderMissedSessions(sessions, balance) {
 function renderSession({ date, minutes, status, missedReason, note }, includesNotes) {
   const reason = status === 'missed' && missedReason && describeMissedReason(missedReason);
   const description = joinParts(
-    formatDateAs(date, 'EEE, MMM d'),
+    formatWeekdayDate(date),
     formatMinutes(minutes),
     SESSION_STATUS_LABELS[status],
     reason,

@@ -38,6 +38,8 @@ export const PRINT_STYLES = html`<style>
   .number { text-align: right; font-variant-numeric: tabular-nums; }
   .number + td:not(.number), .number + th:not(.number) { padding-left: 10pt; }
   td.number, td.compact { width: 1%; white-space: nowrap; }
+  th.number { min-width: 48pt; }
+  td.compact:not(:last-child) { padding-right: 14pt; }
   th.compact { white-space: nowrap; }
   .wide { width: 60%; }
   .text { white-space: pre-wrap; unicode-bidi: plaintext; }

@@ -1,14 +1,15 @@
 import { listActionItems } from '../db/actionItems.repository';
 import { getChild } from '../db/children.repository';
 import { listContactLogEntries } from '../db/contactLogEntries.repository';
-import { listCompletedFollowUps, listOpenFollowUps } from '../db/followUps.repository';
+import { listFollowUpsCompletedInRange, listOpenFollowUps } from '../db/followUps.repository';
 import { listActiveGoals, listClosedGoals } from '../db/goals.repository';
-import { getLastMeetingBefore, listMeetings } from '../db/meetings.repository';
+import { getLastMeetingBefore, listMeetingsInRange } from '../db/meetings.repository';
 import { listPastSchoolYears } from '../db/pastSchoolYears.repository';
-import { listProgressNotes } from '../db/progressNotes.repository';
+import { listProgressHistory } from '../db/progressNotes.repository';
 import { getSettings } from '../db/settings.repository';
 import { renderSummary } from '../print/summary';
-import { isDateInRange, toDateString, toTimestamp } from '../utils/dates';
+import { groupBy } from '../utils/arrays';
+import { toDateString, toTimestamp } from '../utils/dates';
 import { listBalances } from './minutes.service';
 import { getSupportsOverview } from './support.service';
 
@@ -26,19 +27,19 @@ export function getExportData(database, childId, today) {
 
 function readGoals(database, child) {
   const goals = [...listActiveGoals(database, child.id), ...listClosedGoals(database, child.id)];
-  return goals.map((goal) => ({ goal, notes: listProgressNotes(database, goal.id) }));
+  const notesByGoalId = groupBy(listProgressHistory(database, child.id), (note) => note.goalId);
+  return goals.map((goal) => ({ goal, notes: notesByGoalId.get(goal.id) ?? [] }));
 }
 
 function readMeetings(database, child, range) {
-  return listMeetings(database, child.id)
-    .filter((meeting) => isDateInRange(toDateString(meeting.dateTime), range))
-    .map((meeting) => ({ ...meeting, actionItems: listActionItems(database, meeting.id) }));
+  return listMeetingsInRange(database, child.id, range).map((meeting) => ({
+    ...meeting,
+    actionItems: listActionItems(database, meeting.id),
+  }));
 }
 
 function readFollowUps(database, child, range) {
-  const completedFollowUps = listCompletedFollowUps(database, child.id).filter((followUp) =>
-    isDateInRange(toDateString(followUp.completedAt), range),
-  );
+  const completedFollowUps = listFollowUpsCompletedInRange(database, child.id, range);
   return [...listOpenFollowUps(database, child.id), ...completedFollowUps];
 }
 

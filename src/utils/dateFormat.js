@@ -1,31 +1,89 @@
-import { format } from 'date-fns/format';
+// Dates are composed from their parts: a PDF formats thousands, and date-fns's `format` parses its
+// pattern on each call.
+import { lightFormat } from 'date-fns/lightFormat';
 
 import { countDaysBetween, parseDate, toDateString, toTimestamp } from './dates';
 
+const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
+const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
 const RELATIVE_DAY_LABELS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-function isSameYear(firstDate, secondDate) {
-  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+function getYear(date) {
+  return date.slice(0, 4);
 }
 
-/** Formats `date` with a date-fns `pattern`. */
-export function formatDateAs(date, pattern) {
-  return format(parseDate(date), pattern);
+function getMonthName(date) {
+  return MONTH_NAMES[date.slice(5, 7) - 1];
+}
+
+function isSameYear(firstDate, secondDate) {
+  return getYear(firstDate) === getYear(secondDate);
+}
+
+/** "Nov" */
+export function formatMonth(date) {
+  return getMonthName(date).slice(0, 3);
+}
+
+/** "3" */
+export function formatDayOfMonth(date) {
+  return String(Number(date.slice(8)));
+}
+
+/** "Tuesday" */
+export function formatWeekday(date) {
+  return WEEKDAY_NAMES[parseDate(date).getDay()];
+}
+
+/** "Nov 3" */
+export function formatMonthDay(date) {
+  return `${formatMonth(date)} ${formatDayOfMonth(date)}`;
+}
+
+/** "November 2026" */
+export function formatMonthYear(date) {
+  return `${getMonthName(date)} ${getYear(date)}`;
+}
+
+/** "Tue, Nov 3" */
+export function formatWeekdayDate(date) {
+  return `${formatWeekday(date).slice(0, 3)}, ${formatMonthDay(date)}`;
 }
 
 /** "Nov 3, 2026" */
 export function formatDate(date) {
-  return formatDateAs(date, 'MMM d, yyyy');
+  return `${formatMonthDay(date)}, ${getYear(date)}`;
 }
 
 /** "Tue, Nov 3, 2026" */
 export function formatFullDate(date) {
-  return formatDateAs(date, 'EEE, MMM d, yyyy');
+  return `${formatWeekdayDate(date)}, ${getYear(date)}`;
 }
 
 /** "Jan 8" in the year of `today`, otherwise "Nov 3, 2026". */
 export function formatShortDate(date, today) {
-  return isSameYear(date, today) ? formatDateAs(date, 'MMM d') : formatDate(date);
+  return isSameYear(date, today) ? formatMonthDay(date) : formatDate(date);
 }
 
 /** "Yesterday", "Today", "Tomorrow" or undefined. */
@@ -35,40 +93,38 @@ export function getRelativeDayLabel(date, today) {
 
 /** "Today", "Tue, Jan 19" or "Nov 3, 2026". */
 export function formatRelativeDate(date, today) {
-  const absoluteLabel = isSameYear(date, today)
-    ? formatDateAs(date, 'EEE, MMM d')
-    : formatDate(date);
-  return getRelativeDayLabel(date, today) ?? absoluteLabel;
+  return (
+    getRelativeDayLabel(date, today) ??
+    (isSameYear(date, today) ? formatWeekdayDate(date) : formatDate(date))
+  );
 }
 
-/** "Jan 11 – 17" or "Nov 9, 2026 – Jan 17, 2027". The year is omitted when it is that of `today`. */
+/** "Jan 11 – 17" or "Nov 9, 2026 – Jan 17, 2027". The year of `today`, if given, is omitted. */
 export function formatRange({ startDate, endDate }, today) {
-  const hasYear = !today || !isSameYear(endDate, today);
-  const yearSuffix = hasYear ? `, ${endDate.slice(0, 4)}` : '';
   if (!isSameYear(startDate, endDate)) return `${formatDate(startDate)} – ${formatDate(endDate)}`;
 
-  const startLabel = formatDateAs(startDate, 'MMM d');
-  if (startDate === endDate) return `${startLabel}${yearSuffix}`;
-  const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
-  return `${startLabel} – ${formatDateAs(endDate, isSameMonth ? 'd' : 'MMM d')}${yearSuffix}`;
+  const yearSuffix = today && isSameYear(endDate, today) ? '' : `, ${getYear(endDate)}`;
+  if (startDate === endDate) return `${formatMonthDay(startDate)}${yearSuffix}`;
+  const isSameMonth = getMonthName(startDate) === getMonthName(endDate);
+  const endLabel = isSameMonth ? formatDayOfMonth(endDate) : formatMonthDay(endDate);
+  return `${formatMonthDay(startDate)} – ${endLabel}${yearSuffix}`;
 }
 
 /** "Jan 11 – 17" for a week, "January 2027" for a month. */
 export function formatPeriod(periodType, period, today) {
-  return periodType === 'week'
-    ? formatRange(period, today)
-    : formatDateAs(period.startDate, 'MMMM yyyy');
+  return periodType === 'week' ? formatRange(period, today) : formatMonthYear(period.startDate);
 }
 
 /** "2026–27" */
 export function formatSchoolYear({ startDate, endDate }) {
-  const startYear = startDate.slice(0, 4);
-  return isSameYear(startDate, endDate) ? startYear : `${startYear}–${endDate.slice(2, 4)}`;
+  return isSameYear(startDate, endDate)
+    ? getYear(startDate)
+    : `${getYear(startDate)}–${getYear(endDate).slice(2)}`;
 }
 
 /** "3:15 PM" */
 export function formatTimestampTime(timestamp) {
-  return format(timestamp, 'h:mm a');
+  return lightFormat(timestamp, 'h:mm a');
 }
 
 export function formatTime(time) {

@@ -1,7 +1,7 @@
 // A `date` is a local YYYY-MM-DD string, a `time` is a local HH:mm string and a `timestamp` is a
 // UTC ISO string. All three compare correctly as strings.
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -37,7 +37,8 @@ export function shiftDate(date, dayCount) {
 }
 
 export function countDaysBetween(startDate, endDate) {
-  return differenceInCalendarDays(parseDate(endDate), parseDate(startDate));
+  // A date-only string parses as UTC, where every day has the same length.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 export function getEarlierDate(firstDate, secondDate) {
@@ -51,6 +52,11 @@ export function getLaterDate(firstDate, secondDate) {
 /** Both ends of a `range` ({ startDate, endDate }) are inclusive. */
 export function isDateInRange(date, range) {
   return range.startDate <= date && date <= range.endDate;
+}
+
+/** Returns the timestamps at which `range` starts and at which the day after it starts. */
+export function toTimestampBounds({ startDate, endDate }) {
+  return [toTimestamp(startDate), toTimestamp(shiftDate(endDate, 1))];
 }
 
 export function hasOverlap(firstRange, secondRange) {

@@ -7,6 +7,7 @@ import {
   pressHardwareBack,
   renderApp,
   screen,
+  testOnAndroid,
   typeText,
 } from '../support/app';
 import { setWriteFailure } from '../support/database';
@@ -159,7 +160,7 @@ test('typing in a note does not rerender the form', async () => {
   expect(screen.getByLabelText('Concerns').props).toBe(concernsProps);
 });
 
-test('Android’s back button asks before discarding', async () => {
+testOnAndroid('the back button asks before discarding', async () => {
   await renderApp(buildDataset());
   await openRoute('/goal/form', { childId });
   await typeText('Area', 'Math');

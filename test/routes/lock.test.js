@@ -14,8 +14,10 @@ import {
   runAction,
   screen,
   setAppState,
+  testOnAndroid,
   typeText,
 } from '../support/app';
+import { setWriteFailure } from '../support/database';
 import { buildDataset } from '../support/records';
 
 const LOCKED_TEXT = 'Minutekeep is locked';
@@ -182,7 +184,7 @@ describe('with a half-typed form', () => {
     expect(screen.queryByText('Discard changes?')).toBeNull();
   });
 
-  test('Android’s back button does nothing while locked', async () => {
+  testOnAndroid('the back button does nothing while locked', async () => {
     const { authentication } = await typeGoal();
     await leaveApp(61_000);
 
@@ -226,6 +228,15 @@ test('a parent who removed the passcode can continue with the lock off', async (
 
   expect(screen.getByText('Maya')).toBeOnTheScreen();
   expect(getSettings(database).lockEnabled).toBe(false);
+});
+
+test('a full disk does not shut out a parent who removed the passcode', async () => {
+  const { database } = await renderWithLock('no_passcode');
+  setWriteFailure(database, true);
+
+  await press('Continue with the lock off');
+
+  expect(screen.getByText('Maya')).toBeOnTheScreen();
 });
 
 test('an error while checking for a passcode offers no way past the lock', async () => {

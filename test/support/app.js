@@ -1,7 +1,7 @@
 // Runs the real routes on real SQLite, and operates them by role and name.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
 
 import { updateSettings } from '../../src/db/settings.repository';
 import { AdaptersContext } from '../../src/hooks/useDependencies';
@@ -154,6 +154,10 @@ export async function swipeLeft(text) {
     row.props.onResponderRelease(createTouchEvent(150, 150, 300));
   });
   await advanceTime(1500);
+}
+
+export function testOnAndroid(name, testFunction) {
+  if (Platform.OS === 'android') test(name, testFunction);
 }
 
 export { screen };

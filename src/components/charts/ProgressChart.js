@@ -86,8 +86,8 @@ export function ProgressChart({ goal, notes, metric }) {
             strokeLinejoin="round"
             strokeWidth={2}
           />
-          {chart.points.map(({ id, source, markerPath }) => (
-            <Marker key={id} path={markerPath} source={source} />
+          {chart.points.map(({ source, markerPath }, index) => (
+            <Marker key={index} path={markerPath} source={source} />
           ))}
         </Svg>
         {chart.gridLines.map(({ label, y }) => (

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -7,6 +7,8 @@ import { SPACING } from '../../theme/metrics';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Flex';
+
+const MAX_HEIGHT_FRACTION = 0.82;
 
 /**
  * Is open while mounted. `onCancel` also handles the backdrop and Android's back button, unless
@@ -24,16 +26,21 @@ export function ConfirmationDialog({
   style,
   children,
 }) {
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   useAnnouncement(title);
   return (
     <Portal>
       <Dialog
         dismissable={isDismissable}
         onDismiss={onCancel}
-        style={[styles.dialog, style]}
+        style={[styles.dialog, { maxHeight }, style]}
         visible
       >
-        <ScrollView contentContainerStyle={styles.content} style={styles.scroll}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+          style={styles.scroll}
+        >
           <AppText role="heading" variant="title">
             {title}
           </AppText>
@@ -57,7 +64,7 @@ export function ConfirmationDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: 20, maxHeight: '88%' },
+  dialog: { borderRadius: 20 },
   scroll: { flexGrow: 0 },
   content: { gap: SPACING.tight, paddingHorizontal: 22 },
   actions: { justifyContent: 'flex-end', padding: SPACING.gap },

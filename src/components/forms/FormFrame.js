@@ -1,5 +1,4 @@
 import { FormProvider, useFormState } from 'react-hook-form';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { WRITE_FAILURE_MESSAGE } from '../../config/messages';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -56,17 +55,12 @@ export function FormFrame({ recordForm, title, subtitle, actions, onDiscard, onE
       {actions}
     </>
   );
-  // Edge-to-edge Android does not resize for the keyboard, so both platforms use padding.
   return (
     <FormProvider {...form}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <ScreenFrame footer={footer} header={<TitleBar isForm subtitle={subtitle} title={title} />}>
-          {children}
-        </ScreenFrame>
-      </KeyboardAvoidingView>
+      <ScreenFrame footer={footer} header={<TitleBar isForm subtitle={subtitle} title={title} />}>
+        {children}
+      </ScreenFrame>
       <DiscardGuard isFinished={isFinished} onDiscard={onDiscard} onExit={onExit} />
     </FormProvider>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

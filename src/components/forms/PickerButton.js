@@ -6,7 +6,7 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { useToday } from '../../hooks/useToday';
 import { PALETTE, TONES } from '../../theme/colors';
 import { INPUT_STYLE, SPACING } from '../../theme/metrics';
-import { formatDate, formatDateAs, formatTime } from '../../utils/dateFormat';
+import { formatDate, formatMonthDay, formatTime } from '../../utils/dateFormat';
 import { parseDate, toDateString, toTimestamp, toTimeString } from '../../utils/dates';
 import { IconButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
@@ -18,7 +18,7 @@ const MODES = {
   date: {
     icon: 'calendar-outline',
     formatValue: (date, today) =>
-      date === today ? `Today, ${formatDateAs(date, 'MMM d')}` : formatDate(date),
+      date === today ? `Today, ${formatMonthDay(date)}` : formatDate(date),
     toPickerValue: (date, today) => parseDate(date ?? today),
     fromPickerValue: toDateString,
   },

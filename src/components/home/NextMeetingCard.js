@@ -4,7 +4,7 @@ import { AREAS } from '../../config/areas';
 import { MEETING_TITLES } from '../../config/labels';
 import { TONES } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
-import { formatDateAs, formatTimestampTime, getRelativeDayLabel } from '../../utils/dateFormat';
+import { formatTimestampTime, formatWeekday, getRelativeDayLabel } from '../../utils/dateFormat';
 import { countDaysBetween, toDateString } from '../../utils/dates';
 import { openScreen } from '../../utils/navigation';
 import { formatCount } from '../../utils/text';
@@ -36,7 +36,7 @@ function NextMeetingRow({ meeting, today }) {
           Next meeting · {distance}
         </AppText>
       }
-      subtitle={`${formatDateAs(date, 'EEEE')}, ${formatTimestampTime(meeting.dateTime)}`}
+      subtitle={`${formatWeekday(date)}, ${formatTimestampTime(meeting.dateTime)}`}
       title={MEETING_TITLES[meeting.type]}
     />
   );

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PALETTE } from '../../theme/colors';
@@ -8,8 +8,13 @@ import { ToastClearance } from './ToastHost';
 /** Lays out a `header`, the content and a `footer` inside the safe area. The tab bar ends a tab. */
 export function ScreenFrame({ header, footer, isTab = false, children }) {
   const { top, right, bottom, left } = useSafeAreaInsets();
+  // Edge-to-edge Android does not resize for the keyboard, so both platforms use padding.
   return (
-    <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!isTab}
+      style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
+    >
       <View style={[header && styles.header, { paddingTop: top }]}>{header}</View>
       <View style={styles.fill}>{children}</View>
       {!isTab && (
@@ -19,7 +24,7 @@ export function ScreenFrame({ header, footer, isTab = false, children }) {
           )}
         </ToastClearance>
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,15 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { WRITE_FAILURE_MESSAGE } from '../../config/messages';
 import { useLock } from '../../hooks/useAppLock';
 import { useBackBlock } from '../../hooks/useBackBlock';
-import { useDependencies } from '../../hooks/useDependencies';
 import { useLockCapability } from '../../hooks/useLockCapability';
-import { saveSettings } from '../../services/settings.service';
 import { PALETTE } from '../../theme/colors';
-import { attemptWrite } from '../../utils/attemptWrite';
-import { FieldError } from '../forms/FieldFrame';
 import { ScreenFrame } from '../layout/ScreenFrame';
 import { ActionButton } from '../ui/ActionButton';
 import { AppLogo } from '../ui/AppLogo';
@@ -36,21 +31,11 @@ function UnlockPrompt({ capability }) {
 
 // Removing the passcode requires the passcode, so its absence implies the phone's owner.
 function MissingPasscodeNotice() {
-  const dependencies = useDependencies();
-  const [hasFailed, setHasFailed] = useState(false);
-
-  function disableLock() {
-    setHasFailed(!attemptWrite(() => saveSettings(dependencies, { lockEnabled: false })));
-  }
-
-  const footer = (
-    <>
-      <FieldError message={hasFailed ? WRITE_FAILURE_MESSAGE : null} />
-      <ActionButton label="Continue with the lock off" onPress={disableLock} />
-    </>
-  );
+  const { continueWithoutPasscode } = useLock();
   return (
-    <ScreenFrame footer={footer}>
+    <ScreenFrame
+      footer={<ActionButton label="Continue with the lock off" onPress={continueWithoutPasscode} />}
+    >
       <CenteredMessage
         message="The lock uses your phone’s passcode, which has been removed. Set a passcode, then turn the lock on again in Settings."
         picture={<AppLogo />}

@@ -4,7 +4,7 @@ import { listPeriods } from '../../domain/periods';
 import { describePercentage } from '../../domain/serviceDescriptions';
 import { useQuery } from '../../hooks/useQuery';
 import { readPeriodTotals } from '../../services/minutes.service';
-import { formatDateAs, formatPeriod, formatRange } from '../../utils/dateFormat';
+import { formatMonthDay, formatMonthYear, formatPeriod, formatRange } from '../../utils/dateFormat';
 import { formatCount, formatNumber } from '../../utils/text';
 import { MinutesChart } from '../charts/MinutesChart';
 import { LinkButton } from '../ui/ActionButton';
@@ -15,7 +15,7 @@ import { Segments } from '../ui/Segments';
 import { Stepper } from '../ui/Stepper';
 
 const PERIOD_TYPE_LABELS = { week: 'By week', month: 'By month' };
-const AXIS_PATTERNS = { week: 'MMM d', month: 'MMM yyyy' };
+const AXIS_FORMATTERS = { week: formatMonthDay, month: formatMonthYear };
 const PERIODS_PER_PAGE = 12;
 
 function PeriodTable({ periodTotals, periodType, today }) {
@@ -69,9 +69,9 @@ export function PeriodTotalsCard({ service, range, today }) {
       )}
       <MinutesChart
         description={`Chart of minutes over ${formatCount(periodTotals.length, periodType)}. Show figures lists them.`}
-        endLabel={formatDateAs(periodTotals.at(-1).startDate, AXIS_PATTERNS[periodType])}
+        endLabel={AXIS_FORMATTERS[periodType](periodTotals.at(-1).startDate)}
         periodTotals={periodTotals}
-        startLabel={formatDateAs(pageRange.startDate, AXIS_PATTERNS[periodType])}
+        startLabel={AXIS_FORMATTERS[periodType](pageRange.startDate)}
       />
       {periodType !== service.period && (
         <AppText variant="caption">

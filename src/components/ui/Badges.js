@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PALETTE, TONES } from '../../theme/colors';
 import { RADII } from '../../theme/metrics';
-import { formatDateAs } from '../../utils/dateFormat';
+import { formatDayOfMonth, formatMonth } from '../../utils/dateFormat';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -26,10 +26,10 @@ export function DateBadge({ date, tone }) {
   return (
     <View style={[styles.centered, styles.date, tone && { backgroundColor: tone.accent }]}>
       <AppText color={color} variant="overline">
-        {formatDateAs(date, 'MMM')}
+        {formatMonth(date)}
       </AppText>
       <AppText color={color} variant="heading">
-        {formatDateAs(date, 'd')}
+        {formatDayOfMonth(date)}
       </AppText>
     </View>
   );

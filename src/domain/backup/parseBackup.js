@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { capitalizeText } from '../../utils/text';
 import { COLLECTIONS } from '../collections';
 import { timestampSchema } from '../fieldSchemas';
@@ -49,8 +51,9 @@ function parseCollection(content, { key, schema, singular, plural, isOptional },
   if (!Array.isArray(records)) throw new InvalidBackupError(`Its list of ${plural} is missing.`);
 
   normalizeRecords(records, schema, exportedAt);
+  const compiledSchema = z.compile(schema);
   return records.map((record, index) => {
-    const result = schema.safeParse(record);
+    const result = compiledSchema.safeParse(record);
     if (result.success) return result.data;
     const recordName = `${capitalizeText(singular)} ${index + 1}`;
     throw new InvalidBackupError(describeIssue(recordName, result.error.issues[0]));
