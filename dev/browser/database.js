@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { get, set } from 'idb-keyval';
-import initSqlJs from 'sql.js/dist/sql-wasm-browser';
+import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import { listAllChildren } from '../../src/db/children.repository';
