@@ -95,7 +95,7 @@ export default function ServicesTab() {
         <>
           <SectionList
             {...VIRTUAL_LIST_PROPS}
-            initialNumToRender={8}
+            initialNumToRender={6}
             keyExtractor={(entry) => entry.service.id}
             ListHeaderComponent={
               <PeriodSelector

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { RecordNotFound } from '../../src/components/layout/RecordNotFound';
 import { ScreenFrame } from '../../src/components/layout/ScreenFrame';
@@ -68,6 +69,7 @@ function CurrentYearCard({ child }) {
 
 export default function CalendarScreen() {
   const { childId } = useLocalSearchParams();
+  const [isHistoryVisible, setIsHistoryVisible] = useState(false);
   const calendar = useQuery(getCalendar, childId);
   if (!calendar) return <RecordNotFound />;
 
@@ -81,7 +83,7 @@ export default function CalendarScreen() {
     { title: 'Past school years', data: calendar.pastSchoolYears, renderRow: renderPastYearRow },
     {
       title: 'No school in earlier years',
-      data: calendar.earlierBreaks,
+      data: isHistoryVisible ? calendar.earlierBreaks : [],
       renderRow: renderBreakRow,
     },
   ];
@@ -96,7 +98,19 @@ export default function CalendarScreen() {
       }
       header={<TitleBar subtitle={calendar.child.name} title="School calendar" />}
     >
-      <RowList header={<CurrentYearCard child={calendar.child} />} sections={sections} />
+      <RowList
+        footer={
+          calendar.earlierBreaks.length > 0 && !isHistoryVisible ? (
+            <ActionButton
+              label="Show earlier no-school dates"
+              onPress={() => setIsHistoryVisible(true)}
+              variant="text"
+            />
+          ) : null
+        }
+        header={<CurrentYearCard child={calendar.child} />}
+        sections={sections}
+      />
     </ScreenFrame>
   );
 }

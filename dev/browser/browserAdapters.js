@@ -8,7 +8,7 @@ import { files, printing } from './files';
 
 export async function createBrowserAdapters() {
   const parameters = new URLSearchParams(window.location.search);
-  const database = await openBrowserDatabase();
+  const database = await openBrowserDatabase(parameters.get('persist') !== '0');
   if (parameters.has('sample')) seedEmptyDatabase(database, buildSampleDataset(getToday()));
   if (parameters.get('fault') === 'write') database.execSync('PRAGMA query_only = ON');
 

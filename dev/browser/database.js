@@ -12,13 +12,14 @@ import { openSqlJsDatabase } from '../sqlJsDatabase';
 
 const STORAGE_KEY = 'minutekeep.db';
 
-/** Opens the database that IndexedDB holds, and stores it again after each write. */
-export async function openBrowserDatabase() {
+/** Opens the database that IndexedDB holds, and with `shouldPersist` stores it after each write. */
+export async function openBrowserDatabase(shouldPersist) {
   const SQL = await initSqlJs({ locateFile: () => Asset.fromModule(wasmAsset).uri });
   let timer;
 
   // Transactions are synchronous, so none is open when the timer fires.
   function schedulePersistence() {
+    if (!shouldPersist) return;
     clearTimeout(timer);
     timer = setTimeout(() => set(STORAGE_KEY, database.serializeSync()));
   }

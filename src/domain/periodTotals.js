@@ -1,8 +1,13 @@
 // A service `history` is { service, priorPlans, schoolBreaks, sessions }.
-import { groupBy, sumBy } from '../utils/arrays';
+import { sumBy } from '../utils/arrays';
 import { isDateInRange } from '../utils/dates';
-import { getPeriod, getPeriodStart, listPeriods } from './periods';
+import { getPeriod, listPeriods } from './periods';
 import { getPeriodPlan } from './plannedMinutes';
+
+function compareDates(first, second) {
+  if (first.date === second.date) return 0;
+  return first.date < second.date ? -1 : 1;
+}
 
 export function sumMinutes(sessions, status) {
   return sumBy(sessions, (session) => (session.status === status ? session.minutes : 0));
@@ -22,6 +27,7 @@ export function getPeriodTotals(history, periodType, date) {
   return {
     startDate: period.startDate,
     endDate: period.endDate,
+    sessions,
     plannedMinutes,
     deliveredMinutes,
     missedMinutes: sumMinutes(sessions, 'missed'),
@@ -34,11 +40,16 @@ export function getPeriodTotals(history, periodType, date) {
 
 /** Returns the totals of each period that `range` touches, oldest first. */
 export function listPeriodTotals(history, periodType, range) {
-  const sessionsByPeriod = groupBy(history.sessions, ({ date }) =>
-    getPeriodStart(periodType, date),
-  );
-  return listPeriods(periodType, range).map(({ startDate }) => {
-    const sessions = sessionsByPeriod.get(startDate) ?? [];
-    return getPeriodTotals({ ...history, sessions }, periodType, startDate);
+  // Giving each period only its own sessions keeps the work linear over many years.
+  const sessions = [...history.sessions].reverse().sort(compareDates);
+  let endIndex = 0;
+  return listPeriods(periodType, range).map(({ startDate, endDate }) => {
+    const startIndex = endIndex;
+    while (endIndex < sessions.length && sessions[endIndex].date <= endDate) endIndex += 1;
+    return getPeriodTotals(
+      { ...history, sessions: sessions.slice(startIndex, endIndex) },
+      periodType,
+      startDate,
+    );
   });
 }

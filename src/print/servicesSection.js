@@ -1,7 +1,6 @@
 import { PERIOD_LABELS, SESSION_STATUS_LABELS } from '../config/labels';
 import { COUNTING_RULES } from '../config/messages';
 import { listPeriodTotals } from '../domain/periodTotals';
-import { getPeriodStart } from '../domain/periods';
 import {
   describeInferredStart,
   describeMissedReason,
@@ -10,7 +9,6 @@ import {
   describePlanDates,
 } from '../domain/serviceDescriptions';
 import { listPlans } from '../domain/servicePlans';
-import { groupBy } from '../utils/arrays';
 import { formatDate, formatPeriod, formatRange, formatWeekdayDate } from '../utils/dateFormat';
 import { isDateInRange } from '../utils/dates';
 import { formatMinutes, formatNumber, joinParts } from '../utils/text';
@@ -30,7 +28,8 @@ function renderPlans(history) {
   return html`<h4>${plans.length > 1 ? 'Plan changes' : 'Plan'}</h4><ul>${plans}</ul>`;
 }
 
-function renderMissedSessions(sessions, balance) {
+function renderMissedSessions(balance) {
+  const sessions = balance.periods.flatMap((totals) => totals.sessions);
   const items = balance.missedMinutesByReason.map(({ reason, minutes }) => {
     const dates = sessions
       .filter((session) => session.status === 'missed' && session.missedReason === reason)
@@ -51,42 +50,39 @@ function renderSession({ date, minutes, status, missedReason, note }, includesNo
   return html`<div>${status === 'missed' ? html`<b>${description}</b>` : description}</div>${includesNotes && renderSecondaryText(renderText(note))}`;
 }
 
-function renderPeriodTable(history, sessions, includesNotes) {
+function renderPeriodTable(history, includesNotes) {
   const { service, balance } = history;
-  const sessionsByPeriod = groupBy(sessions, ({ date }) => getPeriodStart(service.period, date));
   const columns = [
     { heading: PERIOD_LABELS[service.period], className: 'compact' },
     ...['Planned', 'Delivered', '%', 'Missed'].map((heading) => ({ heading, className: 'number' })),
     { heading: 'Sessions' },
   ];
-  const rows = listPeriodTotals({ ...history, sessions }, service.period, balance).map(
-    (totals, index) => {
-      const countedMinutes = balance.periods[index].plannedMinutes;
-      const countedNote =
-        countedMinutes !== totals.plannedMinutes && `${formatNumber(countedMinutes)} counted`;
-      const periodSessions = sessionsByPeriod.get(totals.startDate);
-      const emptyText = totals.percentage === null ? describePercentage(totals) : 'Nothing logged';
-      return [
-        formatPeriod(service.period, totals),
-        html`${formatNumber(totals.plannedMinutes)}${renderSecondaryText(countedNote)}`,
-        formatNumber(totals.deliveredMinutes),
-        totals.percentage === null ? '–' : describePercentage(totals),
-        formatNumber(totals.missedMinutes),
-        periodSessions?.map((session) => renderSession(session, includesNotes)) ?? emptyText,
-      ];
-    },
-  );
+  const rows = listPeriodTotals(history, service.period, balance).map((totals, index) => {
+    const countedMinutes = balance.periods[index].plannedMinutes;
+    const countedNote =
+      countedMinutes !== totals.plannedMinutes && `${formatNumber(countedMinutes)} counted`;
+    const sessionLines = totals.sessions.map((session) => renderSession(session, includesNotes));
+    const emptyText = totals.percentage === null ? describePercentage(totals) : 'Nothing logged';
+    return [
+      formatPeriod(service.period, totals),
+      html`${formatNumber(totals.plannedMinutes)}${renderSecondaryText(countedNote)}`,
+      formatNumber(totals.deliveredMinutes),
+      totals.percentage === null ? '–' : describePercentage(totals),
+      formatNumber(totals.missedMinutes),
+      sessionLines.length > 0 ? sessionLines : emptyText,
+    ];
+  });
   return html`<h4>Totals and sessions, in minutes</h4>${renderTable(columns, rows)}`;
 }
 
 function renderCountedSessions(history, includesNotes) {
   const { service, balance } = history;
-  const sessions = history.sessions.filter(({ date }) => isDateInRange(date, balance)).reverse();
+  const sessions = history.sessions.filter(({ date }) => isDateInRange(date, balance));
   return html`<h4>Counting rule</h4>
     <p>Whole ${service.period}s, ${formatRange(balance)}, each against the plan that applied then. Makeups count as delivered, and closed weeks plan nothing.
     ${balance.inferredStartDate && describeInferredStart(balance.inferredStartDate)}</p>
-    ${renderMissedSessions(sessions, balance)}
-    ${renderPeriodTable(history, sessions, includesNotes)}`;
+    ${renderMissedSessions(balance)}
+    ${renderPeriodTable({ ...history, sessions }, includesNotes)}`;
 }
 
 function renderService(history, includesNotes) {

@@ -5,6 +5,7 @@ import { listSchoolBreaks, upsertSchoolBreaks } from '../db/schoolBreaks.reposit
 import { runRecordTransaction } from '../db/transactions';
 import { childSchema, pastSchoolYearSchema, schoolBreakSchema } from '../domain/recordSchemas';
 import { getRangeBetweenYears, getSchoolYear } from '../domain/schoolYears';
+import { shiftDate } from '../utils/dates';
 import { buildRecord, saveRecord } from './records.service';
 
 export function saveSchoolBreak(dependencies, fields) {
@@ -45,10 +46,12 @@ export function getCalendar(database, childId) {
   const child = getChild(database, childId);
   if (!child) return null;
   const schoolBreaks = listSchoolBreaks(database, childId, ALL_DATES);
+  // The summer break that leads into the current year is listed with it.
+  const firstDate = shiftDate(child.schoolYearStart, -1);
   return {
     child,
-    currentBreaks: schoolBreaks.filter(({ endDate }) => endDate >= child.schoolYearStart),
-    earlierBreaks: schoolBreaks.filter(({ endDate }) => endDate < child.schoolYearStart).reverse(),
+    currentBreaks: schoolBreaks.filter(({ endDate }) => endDate >= firstDate),
+    earlierBreaks: schoolBreaks.filter(({ endDate }) => endDate < firstDate).reverse(),
     pastSchoolYears: listPastSchoolYears(database, childId),
   };
 }

@@ -2,9 +2,12 @@
 // UTC ISO string. All three compare correctly as strings.
 import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay } from 'date-fns/constants';
-import { formatISO } from 'date-fns/formatISO';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+
+function padNumber(number) {
+  return number < 10 ? `0${number}` : number;
+}
 
 /** Returns local noon of `date`, which no daylight-saving change moves to another day. */
 export function parseDate(date) {
@@ -13,7 +16,8 @@ export function parseDate(date) {
 
 /** Returns the local date of `instant`, a Date or a timestamp. */
 export function toDateString(instant) {
-  return formatISO(instant, { representation: 'date' });
+  const value = new Date(instant);
+  return `${value.getFullYear()}-${padNumber(value.getMonth() + 1)}-${padNumber(value.getDate())}`;
 }
 
 export function toTimeString(instant) {

@@ -55,6 +55,17 @@ test('a new year that overlaps the old one gets an inline error', async () => {
   expect(getControl('Save')).toBeDisabled();
 });
 
+test('breaks of earlier years are listed on request', async () => {
+  await renderApp(
+    buildDataset({ schoolBreaks: [{ startDate: '2025-12-22', endDate: '2026-01-02' }] }),
+  );
+  await openRoute('/calendar', { childId: 'children-1' });
+
+  await press('Show earlier no-school dates');
+
+  expect(getControl(/Winter break/)).toBeOnTheScreen();
+});
+
 test('a past year is a range on the service screen', async () => {
   await renderApp(
     buildDataset({

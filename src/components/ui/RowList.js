@@ -8,9 +8,10 @@ import { SectionHeading } from './SectionHeading';
 
 export const VIRTUAL_LIST_PROPS = {
   contentContainerStyle: { padding: SPACING.edge, paddingBottom: SCROLL_CLEARANCE },
-  initialNumToRender: 12,
+  initialNumToRender: 10,
   keyboardShouldPersistTaps: 'handled',
-  windowSize: 7,
+  onEndReachedThreshold: 1,
+  windowSize: 3,
 };
 
 /** Draws one row's share of the card that a virtualized list appears to be. */
