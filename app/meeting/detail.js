@@ -29,6 +29,7 @@ function ActionItemRow({ item, childId, today }) {
   return (
     <ListRow
       aria-label={`Convert to follow-up: ${item.text}`}
+      isTitleWhole
       onPress={() => openScreen('/follow-up/form', { childId, actionItemId: item.id })}
       title={item.text}
     >

@@ -93,7 +93,7 @@ test('the lock', async ({ preview, page, capture }) => {
   await preview.goBack();
   await preview.openTab('Follow-ups');
   await preview.press(/^Ask for the draft IEP/);
-  await capture('follow-up-permission-denied');
+  await capture('follow-up-permission-denied', 2);
 });
 
 test('notices on Home', async ({ preview, capture }) => {

@@ -16,6 +16,7 @@ export function FollowUpSummaryRow({ followUp, title = followUp.title, today }) 
   const state = getFollowUpState(followUp, today);
   return (
     <ListRow
+      isTitleWhole
       onPress={() => openScreen('/follow-up/form', { followUpId: followUp.id })}
       status={<StatusBadge label={FOLLOW_UP_STATE_LABELS[state]} {...STATE_STYLES[state]} />}
       subtitle={joinParts(

@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { TONES } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+
+const MIN_PAIRED_WIDTH = 150;
 
 export const INVALID_INPUT_STYLE = { borderColor: TONES.danger.accent, borderWidth: 2 };
 
@@ -44,12 +46,17 @@ export function FieldFrame({ label, isRequired, error, hint, footer, children })
   );
 }
 
-/** Sets two fields side by side, or stacks them on a narrow screen. */
+/** Sets two fields side by side, or stacks them on a narrow screen or with enlarged text. */
 export function FieldPair({ children: [firstField, secondField] }) {
+  const itemStyle = {
+    flexBasis: MIN_PAIRED_WIDTH * useWindowDimensions().fontScale,
+    flexGrow: 1,
+    flexShrink: 1,
+  };
   return (
     <View style={styles.pair}>
-      <View style={styles.pairItem}>{firstField}</View>
-      <View style={styles.pairItem}>{secondField}</View>
+      <View style={itemStyle}>{firstField}</View>
+      <View style={itemStyle}>{secondField}</View>
     </View>
   );
 }
@@ -60,5 +67,4 @@ const styles = StyleSheet.create({
   error: { flexDirection: 'row', gap: 4 },
   errorText: { flex: 1 },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
-  pairItem: { flexBasis: 150, flexGrow: 1 },
 });

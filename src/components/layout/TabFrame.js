@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { PALETTE } from '../../theme/colors';
 import { HEADER_HEIGHT, RADII, SPACING } from '../../theme/metrics';
@@ -22,6 +22,8 @@ export function ChildSwitchButton({ child, ...props }) {
 
 /** A tab with its `area` ({ title, icon, tone }) and the child switcher in the header. */
 export function TabFrame({ area, child, toolbar, children }) {
+  const { width, fontScale } = useWindowDimensions();
+  const maxNameWidth = (width / 5) * fontScale;
   const header = (
     <Row isSpread style={styles.header}>
       <Row gap={SPACING.gap}>
@@ -32,7 +34,7 @@ export function TabFrame({ area, child, toolbar, children }) {
       </Row>
       <ChildSwitchButton child={child} style={styles.childButton}>
         <InitialBadge name={child.name} size={32} />
-        <AppText numberOfLines={1} style={styles.childName} variant="label">
+        <AppText numberOfLines={1} style={{ maxWidth: maxNameWidth }} variant="label">
           {child.name}
         </AppText>
         <Icon name="chevron-down" size={16} />
@@ -62,9 +64,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     flexDirection: 'row',
     gap: 6,
-    maxWidth: '44%',
     paddingLeft: 5,
     paddingRight: 10,
   },
-  childName: { flexShrink: 1 },
 });

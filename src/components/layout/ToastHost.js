@@ -1,5 +1,6 @@
-import { createContext, use, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { createContext, use, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -9,13 +10,10 @@ import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
-// A toast sits above the tallest bottom bar: its fixed padding plus one line of scalable text.
-const BAR_PADDING_HEIGHT = 58;
-const BAR_TEXT_HEIGHT = 22;
 const UNDO_TONE = { accent: PALETTE.inverseLink };
 
-/** The distance from the window's bottom to the top of the visible toast, or 0. */
-const ToastTopContext = createContext(0);
+/** `toastTop` is the distance from the window's bottom to the top of the visible toast, or 0. */
+const ToastLayoutContext = createContext({ toastTop: 0, setBarHeight() {} });
 
 function ToastMessage({ type, text1, isVisible, hide, props, onLayout }) {
   if (!isVisible) return null;
@@ -42,9 +40,10 @@ function ToastMessage({ type, text1, isVisible, hide, props, onLayout }) {
 export function ToastHost({ children }) {
   const [isVisible, setIsVisible] = useState(false);
   const [height, setHeight] = useState(0);
-  const { fontScale } = useWindowDimensions();
-  const bottomOffset =
-    useSafeAreaInsets().bottom + BAR_PADDING_HEIGHT + BAR_TEXT_HEIGHT * fontScale;
+  const [barHeight, setBarHeight] = useState(0);
+  const bottomOffset = Math.max(barHeight, useSafeAreaInsets().bottom) + SPACING.tight;
+  const toastTop = isVisible ? bottomOffset + height + SPACING.tight : 0;
+  const layout = useMemo(() => ({ toastTop, setBarHeight }), [toastTop]);
 
   function renderToast(toast) {
     return (
@@ -53,7 +52,7 @@ export function ToastHost({ children }) {
   }
 
   return (
-    <ToastTopContext value={isVisible ? bottomOffset + height + SPACING.tight : 0}>
+    <ToastLayoutContext value={layout}>
       {children}
       <Toast
         avoidKeyboard={false}
@@ -63,13 +62,25 @@ export function ToastHost({ children }) {
         onShow={() => setIsVisible(true)}
         position="bottom"
       />
-    </ToastTopContext>
+    </ToastLayoutContext>
   );
 }
 
 /** Wraps a screen's bottom bar and reserves the toast's space above it, so a toast covers nothing. */
 export function ToastClearance({ children }) {
-  return <View style={[styles.clearance, { minHeight: use(ToastTopContext) }]}>{children}</View>;
+  const { toastTop, setBarHeight } = use(ToastLayoutContext);
+  const [height, setHeight] = useState(0);
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (isFocused) setBarHeight(height);
+  }, [isFocused, height, setBarHeight]);
+
+  return (
+    <View style={[styles.clearance, { minHeight: toastTop }]}>
+      <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>{children}</View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

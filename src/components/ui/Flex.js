@@ -20,6 +20,7 @@ export function Row({
     flexDirection: 'row',
     flexWrap: isWrapping ? 'wrap' : 'nowrap',
     justifyContent: isSpread ? 'space-between' : 'flex-start',
+    rowGap: 4,
   };
   return <View style={[layout, style]} {...props} />;
 }

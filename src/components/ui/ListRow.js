@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TONES } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
@@ -6,6 +6,8 @@ import { AppText } from './AppText';
 import { IconBadge } from './Badges';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+const MIN_TARGET_WIDTH = 190;
 
 /**
  * `status` is a badge beside the text and `children` go below it. `accessory` is a separate control
@@ -15,6 +17,7 @@ export function ListRow({
   leading,
   overline,
   title,
+  isTitleWhole = false,
   subtitle,
   status,
   accessory,
@@ -24,16 +27,24 @@ export function ListRow({
   ...props
 }) {
   const Container = onPress ? Touchable : View;
+  // A wide accessory wraps below the text instead of squeezing it.
+  const flexBasis = MIN_TARGET_WIDTH * Math.min(useWindowDimensions().fontScale, 1.3);
   return (
     <View style={styles.row}>
-      <Container onPress={onPress} style={styles.target} {...props}>
+      <Container onPress={onPress} style={[styles.target, { flexBasis }]} {...props}>
         {leading}
         <View style={styles.content}>
           <View style={styles.summary}>
             <View style={styles.text}>
               {overline}
-              <AppText variant="strong">{title}</AppText>
-              {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+              <AppText numberOfLines={isTitleWhole ? undefined : 3} variant="strong">
+                {title}
+              </AppText>
+              {subtitle ? (
+                <AppText numberOfLines={4} variant="caption">
+                  {subtitle}
+                </AppText>
+              ) : null}
             </View>
             {status}
           </View>
@@ -51,11 +62,12 @@ export function NavigationRow({ icon, tone = TONES.neutral, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row' },
+  row: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   target: {
     alignItems: 'center',
-    flex: 1,
     flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
     gap: SPACING.gap,
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.gap,
@@ -68,6 +80,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     rowGap: 4,
   },
-  text: { flexBasis: 130, flexGrow: 1, flexShrink: 1, gap: 1 },
-  accessory: { paddingRight: SPACING.card },
+  text: { flexBasis: 110, flexGrow: 1, flexShrink: 1, gap: 1 },
+  accessory: { paddingRight: SPACING.card, paddingVertical: SPACING.tight },
 });

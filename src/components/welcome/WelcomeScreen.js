@@ -36,9 +36,10 @@ export function WelcomeScreen() {
   return (
     <ScreenFrame footer={<ActionButton label="I understand" onPress={acceptDisclaimer} />}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Column gap={22} style={styles.introduction}>
+        <View style={styles.topSpacer} />
+        <Column gap={18} style={styles.introduction}>
           <AppLogo />
-          <AppText role="heading" style={styles.headline} variant="display">
+          <AppText role="heading" variant="display">
             Your child’s IEP records, in one private place
           </AppText>
           <Benefit
@@ -72,9 +73,9 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 24, justifyContent: 'space-between', padding: SPACING.edge },
-  introduction: { paddingHorizontal: SPACING.tight, paddingTop: 36 },
-  headline: { marginBottom: SPACING.gap },
+  content: { flexGrow: 1, padding: SPACING.edge },
+  topSpacer: { flexGrow: 1 },
+  introduction: { flexGrow: 3, paddingBottom: SPACING.edge, paddingHorizontal: SPACING.tight },
   benefitText: { flex: 1 },
   disclaimer: { backgroundColor: TONES.brand.tint, borderColor: TONES.brand.outline, gap: 2 },
 });
