@@ -12,7 +12,7 @@ export const ErrorBoundary = RenderFailureScreen;
 
 export const unstable_settings = { anchor: '(tabs)' };
 
-export default function RootLayout() {
+export default function AppLayout() {
   const { dependencies, error, retry } = useOpenDatabase();
   return (
     <DependenciesContext value={dependencies}>

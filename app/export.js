@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { BackupSection } from '../src/components/export/BackupSection';
-import { SummaryCard } from '../src/components/export/SummaryCard';
+import { PdfSummaryCard } from '../src/components/export/PdfSummaryCard';
 import { RecordNotFound } from '../src/components/layout/RecordNotFound';
 import { ScreenFrame, ScrollContent } from '../src/components/layout/ScreenFrame';
 import { TitleBar } from '../src/components/layout/TitleBar';
@@ -18,7 +18,7 @@ export default function ExportScreen() {
   return (
     <ScreenFrame header={<TitleBar subtitle={exportData.child.name} title="Export" />}>
       <ScrollContent>
-        {section !== 'backup' && <SummaryCard {...exportData} today={today} />}
+        {section !== 'backup' && <PdfSummaryCard {...exportData} today={today} />}
         <BackupSection lastBackupAt={exportData.lastBackupAt} today={today} />
       </ScrollContent>
     </ScreenFrame>

@@ -24,7 +24,7 @@ export function createMemoryReminderScheduler({ permission }) {
     },
     getPermission: async () => scheduler.permission,
     listScheduledIds: async () => [...scheduler.scheduledById.keys()],
-    clearAll: async () => scheduler.scheduledById.clear(),
+    clearNotifications: async () => scheduler.scheduledById.clear(),
     subscribeToTaps: () => () => {},
     async openSystemSettings() {},
   };

@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { TabBar } from '../../src/components/layout/TabBar';
+import { MainTabBar } from '../../src/components/layout/MainTabBar';
 import { FirstChildScreen } from '../../src/components/welcome/FirstChildScreen';
 import { WelcomeScreen } from '../../src/components/welcome/WelcomeScreen';
 import { AREAS } from '../../src/config/areas';
@@ -17,7 +17,10 @@ export default function TabsLayout() {
   if (!child) return <FirstChildScreen />;
 
   return (
-    <Tabs screenOptions={TAB_OPTIONS} tabBar={(props) => <TabBar {...props} childId={child.id} />}>
+    <Tabs
+      screenOptions={TAB_OPTIONS}
+      tabBar={(props) => <MainTabBar {...props} childId={child.id} />}
+    >
       {Object.values(AREAS).map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />
       ))}

@@ -1,12 +1,12 @@
 import { GoalRow } from '../../src/components/goals/GoalRow';
 import { FollowUpCounts } from '../../src/components/home/FollowUpCounts';
 import { HomeHeader } from '../../src/components/home/HomeHeader';
-import { BackupPrompt, HomeNotices } from '../../src/components/home/HomeNotices';
+import { HomeNotices } from '../../src/components/home/HomeNotices';
 import { NextMeetingCard } from '../../src/components/home/NextMeetingCard';
 import { WeekMinutesSection } from '../../src/components/home/WeekMinutesSection';
 import { ScreenFrame, ScrollContent } from '../../src/components/layout/ScreenFrame';
 import { NavigationRow } from '../../src/components/ui/ListRow';
-import { RowGroup } from '../../src/components/ui/Panel';
+import { RowGroup } from '../../src/components/ui/ContentCard';
 import { TitledSection } from '../../src/components/ui/SectionHeading';
 import { AREAS } from '../../src/config/areas';
 import { useActiveChild } from '../../src/hooks/useActiveChild';
@@ -23,7 +23,12 @@ export default function HomeTab() {
   return (
     <ScreenFrame header={<HomeHeader child={child} />} isTab>
       <ScrollContent>
-        <HomeNotices child={child} draftKeys={home.draftKeys} today={today} />
+        <HomeNotices
+          child={child}
+          draftKeys={home.draftKeys}
+          shouldPromptBackup={home.shouldPromptBackup}
+          today={today}
+        />
         <FollowUpCounts counts={home.followUpCounts} />
         <NextMeetingCard childId={child.id} meeting={home.nextMeeting} today={today} />
         <WeekMinutesSection childId={child.id} entries={home.serviceEntries} today={today} />
@@ -42,7 +47,6 @@ export default function HomeTab() {
             )}
           </RowGroup>
         </TitledSection>
-        {home.shouldPromptBackup && <BackupPrompt childId={child.id} />}
       </ScrollContent>
     </ScreenFrame>
   );

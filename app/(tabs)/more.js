@@ -1,7 +1,7 @@
 import { ScrollContent } from '../../src/components/layout/ScreenFrame';
 import { TabFrame } from '../../src/components/layout/TabFrame';
 import { NavigationRow } from '../../src/components/ui/ListRow';
-import { RowGroup } from '../../src/components/ui/Panel';
+import { RowGroup } from '../../src/components/ui/ContentCard';
 import { AREAS } from '../../src/config/areas';
 import { useActiveChild } from '../../src/hooks/useActiveChild';
 import { TONES } from '../../src/theme/colors';

@@ -3,10 +3,10 @@ import { SectionList } from 'react-native';
 
 import { TabFrame } from '../../src/components/layout/TabFrame';
 import { ServiceCard } from '../../src/components/services/ServiceCard';
-import { LinkButton } from '../../src/components/ui/ActionButton';
+import { LinkButton } from '../../src/components/ui/AppButton';
 import { AddButton } from '../../src/components/ui/AddButton';
 import { CenteredMessage } from '../../src/components/ui/CenteredMessage';
-import { Column } from '../../src/components/ui/Flex';
+import { FlexColumn } from '../../src/components/ui/Flex';
 import { VIRTUAL_LIST_PROPS } from '../../src/components/ui/RowList';
 import { SectionHeading } from '../../src/components/ui/SectionHeading';
 import { Segments } from '../../src/components/ui/Segments';
@@ -33,7 +33,7 @@ function PeriodSelector({ periodType, date, today, onPeriodTypeChange, onDateCha
   }
 
   return (
-    <Column style={{ marginBottom: 12 }}>
+    <FlexColumn style={{ marginBottom: 12 }}>
       <Segments
         label="Period"
         labels={PERIOD_LABELS}
@@ -57,7 +57,7 @@ function PeriodSelector({ periodType, date, today, onPeriodTypeChange, onDateCha
           style={{ alignSelf: 'center', marginBottom: -6, marginTop: -10 }}
         />
       )}
-    </Column>
+    </FlexColumn>
   );
 }
 

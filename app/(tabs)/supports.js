@@ -1,5 +1,5 @@
 import { TabFrame } from '../../src/components/layout/TabFrame';
-import { LinkButton } from '../../src/components/ui/ActionButton';
+import { LinkButton } from '../../src/components/ui/AppButton';
 import { AddButton } from '../../src/components/ui/AddButton';
 import { AppText } from '../../src/components/ui/AppText';
 import { CenteredMessage } from '../../src/components/ui/CenteredMessage';
@@ -11,7 +11,7 @@ import { useActiveChild } from '../../src/hooks/useActiveChild';
 import { usePageLimit } from '../../src/hooks/usePageLimit';
 import { useQuery } from '../../src/hooks/useQuery';
 import { getSupportsOverview } from '../../src/services/support.service';
-import { formatDate } from '../../src/utils/dateFormat';
+import { formatMediumDate } from '../../src/utils/dateFormat';
 import { openScreen } from '../../src/utils/navigation';
 import { joinParts } from '../../src/utils/text';
 
@@ -19,7 +19,9 @@ const KIND_ICONS = { accommodation: 'options', support: 'heart', document: 'docu
 
 function renderSupportRow(support) {
   const { id, kind, title, category, receivedDate, note } = support;
-  const detail = receivedDate ? `Received ${formatDate(receivedDate)}` : SUPPORT_KIND_LABELS[kind];
+  const detail = receivedDate
+    ? `Received ${formatMediumDate(receivedDate)}`
+    : SUPPORT_KIND_LABELS[kind];
   return (
     <NavigationRow
       icon={KIND_ICONS[kind]}

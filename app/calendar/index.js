@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { RecordNotFound } from '../../src/components/layout/RecordNotFound';
 import { ScreenFrame } from '../../src/components/layout/ScreenFrame';
 import { TitleBar } from '../../src/components/layout/TitleBar';
-import { ActionButton } from '../../src/components/ui/ActionButton';
+import { AppButton } from '../../src/components/ui/AppButton';
 import { AppText } from '../../src/components/ui/AppText';
 import { DateBadge } from '../../src/components/ui/Badges';
-import { Column } from '../../src/components/ui/Flex';
+import { FlexColumn } from '../../src/components/ui/Flex';
 import { ListRow } from '../../src/components/ui/ListRow';
-import { Panel } from '../../src/components/ui/Panel';
+import { ContentCard } from '../../src/components/ui/ContentCard';
 import { RowList } from '../../src/components/ui/RowList';
 import { describeSchool, getSchoolYear } from '../../src/domain/schoolYears';
 import { useQuery } from '../../src/hooks/useQuery';
@@ -47,8 +47,8 @@ function renderPastYearRow(year) {
 function CurrentYearCard({ child }) {
   const year = getSchoolYear(child);
   return (
-    <Panel tone={TONES.services}>
-      <Column gap={2}>
+    <ContentCard tone={TONES.services}>
+      <FlexColumn gap={2}>
         <AppText color={TONES.services.figure} variant="overline">
           Current school year
         </AppText>
@@ -56,14 +56,14 @@ function CurrentYearCard({ child }) {
           {formatSchoolYear(year)}
         </AppText>
         <AppText variant="caption">{joinParts(formatRange(year), describeSchool(child))}</AppText>
-      </Column>
-      <ActionButton
+      </FlexColumn>
+      <AppButton
         label="Start new school year"
         onPress={() => openScreen('/calendar/new-year', { childId: child.id })}
         tone={TONES.services}
         variant="outlined"
       />
-    </Panel>
+    </ContentCard>
   );
 }
 
@@ -90,7 +90,7 @@ export default function CalendarScreen() {
   return (
     <ScreenFrame
       footer={
-        <ActionButton
+        <AppButton
           icon="add"
           label="Add no-school dates"
           onPress={() => openScreen('/calendar/break-form', { childId })}
@@ -101,7 +101,7 @@ export default function CalendarScreen() {
       <RowList
         footer={
           calendar.earlierBreaks.length > 0 && !isHistoryVisible ? (
-            <ActionButton
+            <AppButton
               label="Show earlier no-school dates"
               onPress={() => setIsHistoryVisible(true)}
               variant="text"

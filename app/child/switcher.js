@@ -1,10 +1,10 @@
 import { ScreenFrame, ScrollContent } from '../../src/components/layout/ScreenFrame';
 import { TitleBar } from '../../src/components/layout/TitleBar';
-import { ActionButton, IconButton } from '../../src/components/ui/ActionButton';
+import { AppButton, IconButton } from '../../src/components/ui/AppButton';
 import { InitialBadge, StatusBadge } from '../../src/components/ui/Badges';
-import { Row } from '../../src/components/ui/Flex';
+import { FlexRow } from '../../src/components/ui/Flex';
 import { ListRow } from '../../src/components/ui/ListRow';
-import { RowGroup } from '../../src/components/ui/Panel';
+import { RowGroup } from '../../src/components/ui/ContentCard';
 import { describeSchool } from '../../src/domain/schoolYears';
 import { useActiveChild } from '../../src/hooks/useActiveChild';
 import { useDependencies } from '../../src/hooks/useDependencies';
@@ -37,7 +37,7 @@ function ChildRow({ child, isActive, onPress }) {
       title={child.name}
     >
       {(isActive || child.overdueCount > 0) && (
-        <Row isWrapping>
+        <FlexRow isWrapping>
           {isActive && <StatusBadge icon="checkmark" label="Selected" tone={TONES.brand} />}
           {child.overdueCount > 0 && (
             <StatusBadge
@@ -46,7 +46,7 @@ function ChildRow({ child, isActive, onPress }) {
               tone={TONES.danger}
             />
           )}
-        </Row>
+        </FlexRow>
       )}
     </ListRow>
   );
@@ -64,9 +64,7 @@ export default function ChildSwitcherScreen() {
 
   return (
     <ScreenFrame
-      footer={
-        <ActionButton icon="add" label="Add child" onPress={() => openScreen('/child/form')} />
-      }
+      footer={<AppButton icon="add" label="Add child" onPress={() => openScreen('/child/form')} />}
       header={<TitleBar subtitle="Each child has separate records" title="Children" />}
     >
       <ScrollContent>

@@ -6,7 +6,7 @@ import { ReminderFields } from '../../src/components/followUps/ReminderFields';
 import { ChoiceField, PickerField } from '../../src/components/forms/fields';
 import { FormLayout } from '../../src/components/forms/FormLayout';
 import { TextInputField } from '../../src/components/forms/TextInputField';
-import { Panel } from '../../src/components/ui/Panel';
+import { ContentCard } from '../../src/components/ui/ContentCard';
 import { SwitchRow } from '../../src/components/ui/SwitchRow';
 import { FOLLOW_UP_TYPE_LABELS } from '../../src/config/labels';
 import { PRIVATE_NOTE_HINT } from '../../src/config/messages';
@@ -24,9 +24,9 @@ import { showToast } from '../../src/utils/toast';
 
 function renderCompletedSwitch({ field }) {
   return (
-    <Panel>
+    <ContentCard>
       <SwitchRow label="Completed" onChange={field.onChange} value={field.value} />
-    </Panel>
+    </ContentCard>
   );
 }
 

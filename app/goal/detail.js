@@ -6,7 +6,7 @@ import { RatingBadge } from '../../src/components/goals/RatingBadge';
 import { RecordNotFound } from '../../src/components/layout/RecordNotFound';
 import { ScreenFrame } from '../../src/components/layout/ScreenFrame';
 import { TitleBar } from '../../src/components/layout/TitleBar';
-import { ActionButton } from '../../src/components/ui/ActionButton';
+import { AppButton } from '../../src/components/ui/AppButton';
 import { AppText } from '../../src/components/ui/AppText';
 import { ListRow } from '../../src/components/ui/ListRow';
 import { RowList } from '../../src/components/ui/RowList';
@@ -57,7 +57,7 @@ export default function GoalDetailScreen() {
   return (
     <ScreenFrame
       footer={
-        <ActionButton
+        <AppButton
           label="Add progress note"
           onPress={() => openScreen('/goal/progress-form', { goalId })}
         />

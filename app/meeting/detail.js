@@ -5,12 +5,12 @@ import { FollowUpSummaryRow } from '../../src/components/followUps/FollowUpSumma
 import { RecordNotFound } from '../../src/components/layout/RecordNotFound';
 import { ScreenFrame, ScrollContent } from '../../src/components/layout/ScreenFrame';
 import { TitleBar } from '../../src/components/layout/TitleBar';
-import { ActionButton, LinkButton } from '../../src/components/ui/ActionButton';
+import { AppButton, LinkButton } from '../../src/components/ui/AppButton';
 import { AppText } from '../../src/components/ui/AppText';
 import { LabeledTextGroup } from '../../src/components/ui/LabeledText';
 import { ListRow } from '../../src/components/ui/ListRow';
-import { RowGroup } from '../../src/components/ui/Panel';
-import { EmptyPanel } from '../../src/components/ui/RowList';
+import { RowGroup } from '../../src/components/ui/ContentCard';
+import { EmptyCard } from '../../src/components/ui/RowList';
 import { TitledSection } from '../../src/components/ui/SectionHeading';
 import { MEETING_TITLES } from '../../src/config/labels';
 import { deleteMeeting } from '../../src/db/meetings.repository';
@@ -60,7 +60,7 @@ export default function MeetingDetailScreen() {
     <ScreenFrame
       footer={
         isMeetingUpcoming(meeting, today) && (
-          <ActionButton
+          <AppButton
             label="Prepare"
             onPress={() => openScreen('/meeting/prepare', { meetingId })}
           />
@@ -78,7 +78,7 @@ export default function MeetingDetailScreen() {
         {entries.some(([, text]) => text) ? (
           <LabeledTextGroup entries={entries} />
         ) : (
-          <EmptyPanel text="Tap Edit to add attendees, concerns, decisions and action items." />
+          <EmptyCard text="Tap Edit to add attendees, concerns, decisions and action items." />
         )}
         {actionItems.length > 0 && (
           <TitledSection title="Action items">

@@ -9,9 +9,9 @@ import { BalanceCard } from '../../src/components/services/BalanceCard';
 import { PeriodTotalsCard } from '../../src/components/services/PeriodTotalsCard';
 import { EndedServiceNotice, ServiceActions } from '../../src/components/services/ServiceActions';
 import { SessionRow } from '../../src/components/services/SessionRow';
-import { ActionButton } from '../../src/components/ui/ActionButton';
-import { Row } from '../../src/components/ui/Flex';
-import { EmptyPanel, RowList } from '../../src/components/ui/RowList';
+import { AppButton } from '../../src/components/ui/AppButton';
+import { FlexRow } from '../../src/components/ui/Flex';
+import { EmptyCard, RowList } from '../../src/components/ui/RowList';
 import { deleteService } from '../../src/db/services.repository';
 import { describePlan } from '../../src/domain/serviceDescriptions';
 import { useQuery } from '../../src/hooks/useQuery';
@@ -59,7 +59,7 @@ function ServiceDetail({ context }) {
           />
         </>
       ) : (
-        <EmptyPanel
+        <EmptyCard
           text={
             sessionCount > 0 || service.startDate
               ? 'Nothing to count in these dates.'
@@ -86,19 +86,19 @@ function ServiceDetail({ context }) {
   return (
     <ScreenFrame
       footer={
-        <Row style={{ alignItems: 'stretch' }}>
-          <ActionButton
+        <FlexRow style={{ alignItems: 'stretch' }}>
+          <AppButton
             label="Log several"
             onPress={() => openScreen('/session/batch', params)}
             style={{ flex: 2 }}
             variant="outlined"
           />
-          <ActionButton
+          <AppButton
             label="Log session"
             onPress={() => openScreen('/session/form', params)}
             style={{ flex: 3 }}
           />
-        </Row>
+        </FlexRow>
       }
       header={
         <TitleBar

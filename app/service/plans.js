@@ -4,11 +4,11 @@ import { DeleteButton } from '../../src/components/dialogs/DeleteButton';
 import { RecordNotFound } from '../../src/components/layout/RecordNotFound';
 import { ScreenFrame, ScrollContent } from '../../src/components/layout/ScreenFrame';
 import { TitleBar } from '../../src/components/layout/TitleBar';
-import { ActionButton } from '../../src/components/ui/ActionButton';
+import { AppButton } from '../../src/components/ui/AppButton';
 import { StatusBadge } from '../../src/components/ui/Badges';
 import { InlineNotice } from '../../src/components/ui/InlineNotice';
 import { ListRow } from '../../src/components/ui/ListRow';
-import { RowGroup } from '../../src/components/ui/Panel';
+import { RowGroup } from '../../src/components/ui/ContentCard';
 import { describePlan, describePlanDates } from '../../src/domain/serviceDescriptions';
 import { listPlans } from '../../src/domain/servicePlans';
 import { useQuery } from '../../src/hooks/useQuery';
@@ -34,7 +34,7 @@ export default function PlansScreen() {
 
   return (
     <ScreenFrame
-      footer={<ActionButton label="Change the plan" onPress={openServiceForm} />}
+      footer={<AppButton label="Change the plan" onPress={openServiceForm} />}
       header={<TitleBar subtitle={context.service.name} title="Plans" />}
     >
       <ScrollContent>

@@ -8,8 +8,8 @@ import { FormFrame, SubmitButton } from '../../src/components/forms/FormFrame';
 import { FormSectionHeading } from '../../src/components/forms/FormSectionHeading';
 import { TextInputField } from '../../src/components/forms/TextInputField';
 import { BatchDateRow } from '../../src/components/services/BatchDateRow';
-import { Column } from '../../src/components/ui/Flex';
-import { EmptyPanel, RowCell, VIRTUAL_LIST_PROPS } from '../../src/components/ui/RowList';
+import { FlexColumn } from '../../src/components/ui/Flex';
+import { EmptyCard, RowCell, VIRTUAL_LIST_PROPS } from '../../src/components/ui/RowList';
 import { getPeriodStart } from '../../src/domain/periods';
 import { sessionBatchFormSchema } from '../../src/domain/serviceFormSchemas';
 import { DEFAULT_OUTCOME, listBatchOutcomes } from '../../src/domain/sessionBatch';
@@ -31,7 +31,7 @@ const WEEKDAY_LABELS = { 1: 'Mon', 2: 'Tue', 3: 'Wed', 4: 'Thu', 5: 'Fri', 6: 'S
 const DEFAULT_RANGE_DAYS = 21;
 
 const SELECTION_FIELDS = (
-  <Column gap={16} style={{ marginBottom: 12 }}>
+  <FlexColumn gap={16} style={{ marginBottom: 12 }}>
     <DateRangeFields endLabel="To" startLabel="From" />
     <CheckboxesField isRequired label="Days of the week" labels={WEEKDAY_LABELS} name="weekdays" />
     <TextInputField
@@ -45,7 +45,7 @@ const SELECTION_FIELDS = (
       description="Days with no school and days already logged are left out."
       title="Dates"
     />
-  </Column>
+  </FlexColumn>
 );
 
 export default function SessionBatchScreen() {
@@ -111,7 +111,7 @@ export default function SessionBatchScreen() {
         data={dates}
         keyExtractor={(date) => date}
         ListEmptyComponent={
-          <EmptyPanel
+          <EmptyCard
             text={
               weekdays.length > 0
                 ? 'No dates left to log in this range.'

@@ -5,7 +5,7 @@ import { FieldFrame } from '../../src/components/forms/FieldFrame';
 import { TextBox } from '../../src/components/forms/TextBox';
 import { ScreenFrame, ScrollContent } from '../../src/components/layout/ScreenFrame';
 import { TitleBar } from '../../src/components/layout/TitleBar';
-import { ActionButton } from '../../src/components/ui/ActionButton';
+import { AppButton } from '../../src/components/ui/AppButton';
 import { InlineNotice } from '../../src/components/ui/InlineNotice';
 import { AREAS } from '../../src/config/areas';
 import { useBusyTask } from '../../src/hooks/useBusyTask';
@@ -38,7 +38,7 @@ export default function DeleteAllScreen() {
   }
 
   const deleteButton = (
-    <ActionButton
+    <AppButton
       isDisabled={text.trim() !== CONFIRMATION_WORD}
       label="Delete all data"
       onPress={handleDelete}

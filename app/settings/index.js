@@ -6,7 +6,7 @@ import { ReminderSettings } from '../../src/components/settings/ReminderSettings
 import { AppText } from '../../src/components/ui/AppText';
 import { LabeledTextGroup } from '../../src/components/ui/LabeledText';
 import { NavigationRow } from '../../src/components/ui/ListRow';
-import { RowGroup } from '../../src/components/ui/Panel';
+import { RowGroup } from '../../src/components/ui/ContentCard';
 import { DISCLAIMER } from '../../src/config/messages';
 import { getSettings } from '../../src/db/settings.repository';
 import { useDependencies } from '../../src/hooks/useDependencies';

@@ -50,7 +50,7 @@ async function listScheduledIds() {
   return requests.map((request) => request.identifier);
 }
 
-async function clearAll() {
+async function clearNotifications() {
   await Notifications.cancelAllScheduledNotificationsAsync();
   await Notifications.dismissAllNotificationsAsync();
 }
@@ -84,7 +84,7 @@ export function createReminderScheduler() {
     requestPermission,
     getPermission,
     listScheduledIds,
-    clearAll,
+    clearNotifications,
     subscribeToTaps,
     openSystemSettings: () => Linking.openSettings(),
   };

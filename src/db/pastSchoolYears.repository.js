@@ -1,4 +1,4 @@
-import { runForEach, selectAll, selectFirst } from './rows';
+import { runForEach, selectAll } from './rows';
 
 const COLUMNS = `id, child_id, start_date, end_date, school, grade, case_manager, created_at,
   updated_at`;
@@ -26,10 +26,6 @@ export function upsertPastSchoolYears(database, pastSchoolYears) {
 
 export function deletePastSchoolYear(database, id) {
   database.runSync('DELETE FROM past_school_years WHERE id = ?', [id]);
-}
-
-export function getPastSchoolYear(database, id) {
-  return selectFirst(database, `SELECT ${COLUMNS} FROM past_school_years WHERE id = ?`, [id]);
 }
 
 export function listAllPastSchoolYears(database) {

@@ -9,7 +9,7 @@ import {
   MIN_DATE,
 } from '../config/limits';
 import { shiftDate } from '../utils/dates';
-import { formatNumber } from '../utils/text';
+import { formatDecimal } from '../utils/text';
 
 const DATE_MESSAGE = 'Choose a date from 1990 to 2100';
 const UTC_TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length;
@@ -26,16 +26,28 @@ function removeUnstorableCharacters(text) {
   return text.replace(SPECIAL_CHARACTER_PATTERN, (match) => (match.length === 2 ? match : ''));
 }
 
+function isStoredForm(timestamp) {
+  return (
+    timestamp.length === UTC_TIMESTAMP_LENGTH && timestamp[10] === 'T' && timestamp.endsWith('Z')
+  );
+}
+
+// Other programs write a space for the "T", and an offset without its colon.
+function respellTimestamp(timestamp) {
+  return isStoredForm(timestamp)
+    ? timestamp
+    : timestamp.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 function convertToUtc(timestamp) {
-  const isUtc = timestamp.length === UTC_TIMESTAMP_LENGTH && timestamp.endsWith('Z');
-  return isUtc ? timestamp : new Date(timestamp).toISOString();
+  return isStoredForm(timestamp) ? timestamp : new Date(timestamp).toISOString();
 }
 
 function defineText(maxLength, message) {
   return z
     .string(message)
     .overwrite(removeUnstorableCharacters)
-    .max(maxLength, `Use ${formatNumber(maxLength)} characters or fewer`);
+    .max(maxLength, `Use ${formatDecimal(maxLength)} characters or fewer`);
 }
 
 export function defineRequiredText(message, maxLength = MAX_LINE_LENGTH) {
@@ -51,7 +63,7 @@ export function defineEnum(labels, message = 'Choose one of the options') {
 }
 
 export function defineMinutes(maxMinutes) {
-  const message = `Enter 1 to ${formatNumber(maxMinutes)} minutes`;
+  const message = `Enter 1 to ${formatDecimal(maxMinutes)} minutes`;
   return z.int(message).min(1, message).max(maxMinutes, message);
 }
 
@@ -80,8 +92,10 @@ export const dateSchema = z.iso
 
 export const timeSchema = z.iso.time({ precision: -1, message: 'Choose a time' });
 
-export const timestampSchema = z.iso
-  .datetime({ offset: true, abort: true })
+export const timestampSchema = z
+  .string()
+  .overwrite(respellTimestamp)
+  .check(z.iso.datetime({ offset: true, abort: true }))
   .overwrite(convertToUtc);
 
 /** A timestamp that the parent chooses, and which therefore obeys the date limits. */
@@ -94,5 +108,5 @@ export const measuredValueSchema = z
   .number('Enter a number, such as 74 or 7.5, with no thousands separator')
   .refine(
     (value) => Math.abs(value) <= MAX_MEASURED_VALUE,
-    `Enter a number up to ${formatNumber(MAX_MEASURED_VALUE)}`,
+    `Enter a number up to ${formatDecimal(MAX_MEASURED_VALUE)}`,
   );

@@ -1,14 +1,14 @@
 // `notes` are a goal's progress notes, newest first.
 import { RATING_LABELS } from '../config/labels';
 import { SINGULAR_UNITS } from '../config/suggestions';
-import { formatDate } from '../utils/dateFormat';
-import { formatCount, formatNumber, joinParts } from '../utils/text';
+import { formatMediumDate } from '../utils/dateFormat';
+import { formatCount, formatDecimal, joinParts } from '../utils/text';
 
 /** "74 words a minute" or "80%". Returns null for a null `value`. */
 export function formatMeasurement(value, unit) {
   if (value === null) return null;
-  if (!unit) return formatNumber(value);
-  if (unit === '%') return `${formatNumber(value)}%`;
+  if (!unit) return formatDecimal(value);
+  if (unit === '%') return `${formatDecimal(value)}%`;
   return formatCount(value, SINGULAR_UNITS.get(unit) ?? unit, unit);
 }
 
@@ -49,7 +49,7 @@ export function describeGoalChange(goal, { earlierRating, earlierValue, laterNot
   return joinParts(
     describeTransition(RATING_LABELS[earlierRating], RATING_LABELS[laterNote.rating]),
     laterMeasurement && describeTransition(earlierNumber, laterMeasurement),
-    formatDate(laterNote.date),
+    formatMediumDate(laterNote.date),
   );
 }
 

@@ -1,5 +1,5 @@
 import { MEETING_TITLES } from '../config/labels';
-import { formatDate, formatRange, formatShortDate } from '../utils/dateFormat';
+import { formatMediumDate, formatRange, formatShortDate } from '../utils/dateFormat';
 import { toDateString } from '../utils/dates';
 
 /** "Annual review, Jan 21" */
@@ -10,7 +10,7 @@ export function describeMeeting(meeting, today) {
 /** Says which dates a meeting preparation covers. */
 export function describeCoverage({ previousMeeting, range }) {
   if (!previousMeeting) return `Covers the school year, ${formatRange(range)}.`;
-  return `Covers the time since the ${MEETING_TITLES[previousMeeting.type].toLowerCase()} on ${formatDate(range.startDate)}.`;
+  return `Covers the time since the ${MEETING_TITLES[previousMeeting.type].toLowerCase()} on ${formatMediumDate(range.startDate)}.`;
 }
 
 export function isMeetingUpcoming(meeting, today) {

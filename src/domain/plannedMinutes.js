@@ -5,7 +5,7 @@ import { listPeriods, listSchoolDays } from './periods';
 const PERIODS_PER_YEAR = { week: 52, month: 12 };
 
 /** Converts `minutes / divisor` between period types with one division, rounding half up. */
-export function convertMinutes(minutes, sourcePeriodType, targetPeriodType, divisor = 1) {
+function convertMinutes(minutes, sourcePeriodType, targetPeriodType, divisor = 1) {
   const numerator = minutes * PERIODS_PER_YEAR[sourcePeriodType];
   return Math.round(numerator / (divisor * PERIODS_PER_YEAR[targetPeriodType]));
 }

@@ -1,8 +1,8 @@
 // Chart geometry shared by the goal screen and the PDF.
 import { RATING_LABELS } from '../config/labels';
-import { formatDate } from '../utils/dateFormat';
+import { formatMediumDate } from '../utils/dateFormat';
 import { countDaysBetween } from '../utils/dates';
-import { formatNumber } from '../utils/text';
+import { formatDecimal } from '../utils/text';
 
 const RATINGS = Object.keys(RATING_LABELS);
 const PADDING = { top: 12, right: 12, bottom: 28, left: 84 };
@@ -31,7 +31,7 @@ function listMeasurementLevels(goal, values) {
     .map(({ value, prefix, isTarget }) => ({
       value,
       isTarget,
-      label: prefix + formatNumber(value),
+      label: prefix + formatDecimal(value),
     }));
 }
 
@@ -108,10 +108,10 @@ export function layOutProgressChart(goal, notes, metric, { width, height }) {
     sources: [...new Set(points.map((point) => point.source))],
     dateLabels:
       firstDate === lastDate
-        ? [{ text: formatDate(firstDate), x: points[0].x, anchor: 'middle' }]
+        ? [{ text: formatMediumDate(firstDate), x: points[0].x, anchor: 'middle' }]
         : [
-            { text: formatDate(firstDate), x: plotStart, anchor: 'start' },
-            { text: formatDate(lastDate), x: plotEnd, anchor: 'end' },
+            { text: formatMediumDate(firstDate), x: plotStart, anchor: 'start' },
+            { text: formatMediumDate(lastDate), x: plotEnd, anchor: 'end' },
           ],
   };
 }

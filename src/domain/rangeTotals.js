@@ -5,7 +5,7 @@ import { getEarlierDate, getLaterDate, isDateInRange } from '../utils/dates';
 import { expandRange, getPeriodEnd, getPeriodStart } from './periods';
 import { getPercentage, listPeriodTotals, sumMinutes } from './periodTotals';
 
-export function getOutstandingMinutes({ missedMinutes, makeupMinutes }) {
+function getOutstandingMinutes({ missedMinutes, makeupMinutes }) {
   return Math.max(0, missedMinutes - makeupMinutes);
 }
 

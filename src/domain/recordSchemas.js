@@ -63,7 +63,7 @@ export function requireOrderedYear(schema, startField, endField) {
   );
 }
 
-export const schoolFields = {
+const schoolFields = {
   school: optionalLineSchema,
   grade: optionalLineSchema,
   caseManager: optionalLineSchema,

@@ -1,7 +1,7 @@
 // Wording shared by the screens and the printed documents.
 import { MISSED_REASON_LABELS } from '../config/labels';
-import { formatDate, formatRange } from '../utils/dateFormat';
-import { formatMinutes, formatNumber } from '../utils/text';
+import { formatMediumDate, formatRange } from '../utils/dateFormat';
+import { formatMinutes, formatDecimal } from '../utils/text';
 
 /** "2 × 30 min a week" if the usual length divides the plan, otherwise "60 min a week". */
 export function describePlan({ plannedMinutes, period, defaultSessionMinutes }) {
@@ -12,13 +12,13 @@ export function describePlan({ plannedMinutes, period, defaultSessionMinutes }) 
 
 export function describePlanDates({ startDate, endDate }) {
   if (startDate && endDate) return formatRange({ startDate, endDate });
-  if (startDate) return `From ${formatDate(startDate)}`;
-  return endDate ? `Through ${formatDate(endDate)}` : 'No start or end date';
+  if (startDate) return `From ${formatMediumDate(startDate)}`;
+  return endDate ? `Through ${formatMediumDate(endDate)}` : 'No start or end date';
 }
 
 /** "50%", or why the totals have no percentage. */
 export function describePercentage({ percentage, isClosed }) {
-  if (percentage !== null) return `${formatNumber(percentage)}%`;
+  if (percentage !== null) return `${formatDecimal(percentage)}%`;
   return isClosed ? 'No school' : 'Nothing planned';
 }
 
@@ -27,7 +27,7 @@ export function describeMissedReason(reason) {
 }
 
 export function describeInferredStart(inferredStartDate) {
-  return `No start date is set, so counting starts ${formatDate(inferredStartDate)}, the week of the first session.`;
+  return `No start date is set, so counting starts ${formatMediumDate(inferredStartDate)}, the week of the first session.`;
 }
 
 /** Returns the sentences without which `balance` could be misread, or an empty string. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_BATCH_DAYS, MIN_DATE } from '../config/limits';
-import { formatDate } from '../utils/dateFormat';
+import { formatMediumDate } from '../utils/dateFormat';
 import { countDaysBetween, shiftDate } from '../utils/dates';
 import { addRule, dateSchema, defineOptional } from './fieldSchemas';
 import { acceptIntegerInput, defineForm, parseIntegerInput } from './formInput';
@@ -47,7 +47,7 @@ function findChangeDateError({ changeDate, startDate, endDate }, priorPlans) {
   const lastChangeDate = changeDates.at(-1);
   if (changeDates.includes(changeDate)) return DUPLICATE_CHANGE_MESSAGE;
   if (lastChangeDate && changeDate < lastChangeDate) {
-    return `Choose a date after the last change, ${formatDate(lastChangeDate)}`;
+    return `Choose a date after the last change, ${formatMediumDate(lastChangeDate)}`;
   }
   if (changeDate <= (startDate ?? MIN_DATE)) return 'Choose a date after the service starts';
   if (endDate && changeDate > endDate) return 'Choose a date before the service ends';

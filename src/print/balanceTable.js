@@ -2,7 +2,7 @@ import { BALANCE_LABELS } from '../config/labels';
 import { findPlan } from '../domain/plannedMinutes';
 import { describeBalanceCaveats, describePlan } from '../domain/serviceDescriptions';
 import { formatRange } from '../utils/dateFormat';
-import { formatNumber } from '../utils/text';
+import { formatDecimal } from '../utils/text';
 import { renderSecondaryText, renderTable } from './elements';
 import { html } from './html';
 
@@ -15,7 +15,7 @@ const COLUMNS = [
 function renderFigure(balance, key) {
   if (!balance) return '–';
   const hasPercentage = key === 'deliveredMinutes' && balance.percentage !== null;
-  const figure = formatNumber(balance[key]);
+  const figure = formatDecimal(balance[key]);
   return hasPercentage ? html`<b>${figure} (${balance.percentage}%)</b>` : figure;
 }
 

@@ -1,5 +1,5 @@
 import { CONTACT_CHANNEL_LABELS, CONTACT_INITIATOR_LABELS } from '../config/labels';
-import { formatDate } from '../utils/dateFormat';
+import { formatMediumDate } from '../utils/dateFormat';
 import { renderTable, renderText } from './elements';
 import { html } from './html';
 
@@ -12,7 +12,7 @@ const COLUMNS = [
 
 export function renderContactLogSection(entries) {
   const rows = entries.map((entry) => [
-    formatDate(entry.date),
+    formatMediumDate(entry.date),
     CONTACT_CHANNEL_LABELS[entry.channel],
     CONTACT_INITIATOR_LABELS[entry.initiatedBy],
     html`<b>${entry.contactName}</b>${renderText(entry.note)}`,

@@ -1,5 +1,5 @@
 import { DISCLAIMER } from '../config/messages';
-import { formatDate } from '../utils/dateFormat';
+import { formatMediumDate } from '../utils/dateFormat';
 import { html } from './html';
 import { PRINT_STYLES } from './styles';
 
@@ -20,7 +20,7 @@ ${PRINT_STYLES}
 ${headerLines.filter(Boolean).map((line) => html`<p>${line}</p>`)}
 </header>
 ${body}
-<footer class="secondary">From the family’s own records, as of ${formatDate(today)}. ${DISCLAIMER}</footer>
+<footer class="secondary">From the family’s own records, as of ${formatMediumDate(today)}. ${DISCLAIMER}</footer>
 </body>
 </html>`.source;
 }

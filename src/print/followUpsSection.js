@@ -1,6 +1,6 @@
 import { FOLLOW_UP_STATE_LABELS, FOLLOW_UP_TYPE_LABELS } from '../config/labels';
 import { getFollowUpState } from '../domain/followUps';
-import { formatDate } from '../utils/dateFormat';
+import { formatMediumDate } from '../utils/dateFormat';
 import { toDateString } from '../utils/dates';
 import { renderSecondaryText, renderTable, renderText } from './elements';
 import { html } from './html';
@@ -15,7 +15,7 @@ const COLUMNS = [
 function describeState(followUp, today) {
   const label = FOLLOW_UP_STATE_LABELS[getFollowUpState(followUp, today)];
   return followUp.completedAt
-    ? `${label} ${formatDate(toDateString(followUp.completedAt))}`
+    ? `${label} ${formatMediumDate(toDateString(followUp.completedAt))}`
     : label;
 }
 
@@ -23,7 +23,7 @@ export function renderFollowUpTable(followUps, { includesNotes, today }) {
   const rows = followUps.map((followUp) => [
     html`${followUp.title}${includesNotes && renderSecondaryText(renderText(followUp.note))}`,
     FOLLOW_UP_TYPE_LABELS[followUp.type],
-    formatDate(followUp.dueDate),
+    formatMediumDate(followUp.dueDate),
     describeState(followUp, today),
   ]);
   return renderTable(COLUMNS, rows);

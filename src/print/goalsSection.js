@@ -1,6 +1,6 @@
 import { GOAL_STATUS_LABELS, PROGRESS_SOURCE_LABELS, RATING_LABELS } from '../config/labels';
 import { describeGoalTarget, formatMeasurement } from '../domain/goalProgress';
-import { formatDate } from '../utils/dateFormat';
+import { formatMediumDate } from '../utils/dateFormat';
 import { renderEach, renderSecondaryText, renderTable, renderText } from './elements';
 import { html } from './html';
 import { renderProgressChart } from './progressChart';
@@ -18,7 +18,7 @@ function renderDetail(label, text) {
 
 function renderGoal({ goal, notes }) {
   const rows = notes.map((note) => [
-    formatDate(note.date),
+    formatMediumDate(note.date),
     RATING_LABELS[note.rating],
     PROGRESS_SOURCE_LABELS[note.source],
     html`<b>${formatMeasurement(note.measuredValue, goal.unit)}</b>${renderText(note.note)}`,

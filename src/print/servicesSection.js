@@ -9,9 +9,14 @@ import {
   describePlanDates,
 } from '../domain/serviceDescriptions';
 import { listPlans } from '../domain/servicePlans';
-import { formatDate, formatPeriod, formatRange, formatWeekdayDate } from '../utils/dateFormat';
+import {
+  formatMediumDate,
+  formatPeriod,
+  formatRange,
+  formatWeekdayDate,
+} from '../utils/dateFormat';
 import { isDateInRange } from '../utils/dates';
-import { formatMinutes, formatNumber, joinParts } from '../utils/text';
+import { formatMinutes, formatDecimal, joinParts } from '../utils/text';
 import {
   NONE_RECORDED,
   renderEach,
@@ -33,7 +38,7 @@ function renderMissedSessions(balance) {
   const items = balance.missedMinutesByReason.map(({ reason, minutes }) => {
     const dates = sessions
       .filter((session) => session.status === 'missed' && session.missedReason === reason)
-      .map((session) => formatDate(session.date));
+      .map((session) => formatMediumDate(session.date));
     return html`<li><b>${describeMissedReason(reason)}</b>, ${formatMinutes(minutes)}: ${dates.join('; ')}</li>`;
   });
   return html`<h4>Missed dates</h4>${items.length > 0 ? html`<ul>${items}</ul>` : NONE_RECORDED}`;
@@ -60,15 +65,15 @@ function renderPeriodTable(history, includesNotes) {
   const rows = listPeriodTotals(history, service.period, balance).map((totals, index) => {
     const countedMinutes = balance.periods[index].plannedMinutes;
     const countedNote =
-      countedMinutes !== totals.plannedMinutes && `${formatNumber(countedMinutes)} counted`;
+      countedMinutes !== totals.plannedMinutes && `${formatDecimal(countedMinutes)} counted`;
     const sessionLines = totals.sessions.map((session) => renderSession(session, includesNotes));
     const emptyText = totals.percentage === null ? describePercentage(totals) : 'Nothing logged';
     return [
       formatPeriod(service.period, totals),
-      html`${formatNumber(totals.plannedMinutes)}${renderSecondaryText(countedNote)}`,
-      formatNumber(totals.deliveredMinutes),
+      html`${formatDecimal(totals.plannedMinutes)}${renderSecondaryText(countedNote)}`,
+      formatDecimal(totals.deliveredMinutes),
       totals.percentage === null ? '–' : describePercentage(totals),
-      formatNumber(totals.missedMinutes),
+      formatDecimal(totals.missedMinutes),
       sessionLines.length > 0 ? sessionLines : emptyText,
     ];
   });

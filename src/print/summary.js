@@ -1,7 +1,7 @@
 import { SUMMARY_SECTION_LABELS } from '../config/labels';
 import { MAX_DATE, MIN_DATE } from '../config/limits';
 import { describeSchool, getSchoolYear } from '../domain/schoolYears';
-import { formatDate, formatRange } from '../utils/dateFormat';
+import { formatMediumDate, formatRange } from '../utils/dateFormat';
 import { joinParts } from '../utils/text';
 import { renderBalanceTable } from './balanceTable';
 import { renderContactLogSection } from './contactLogSection';
@@ -28,7 +28,7 @@ function listHeaderLines(child, year, range) {
   return [
     joinParts(
       describeSchool(year),
-      child.dateOfBirth && `Born ${formatDate(child.dateOfBirth)}`,
+      child.dateOfBirth && `Born ${formatMediumDate(child.dateOfBirth)}`,
       year.caseManager && `Case manager: ${year.caseManager}`,
     ),
     `School year: ${formatRange(year)}`,

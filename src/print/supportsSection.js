@@ -1,5 +1,5 @@
 import { SUPPORT_KIND_LABELS } from '../config/labels';
-import { formatDate } from '../utils/dateFormat';
+import { formatMediumDate } from '../utils/dateFormat';
 import { renderSecondaryText, renderTable, renderText } from './elements';
 import { html } from './html';
 
@@ -13,7 +13,7 @@ export function renderSupportsSection({ accommodations, documents }) {
     renderSupportCell(support),
   ]);
   const documentRows = documents.map((support) => [
-    support.receivedDate ? formatDate(support.receivedDate) : '–',
+    support.receivedDate ? formatMediumDate(support.receivedDate) : '–',
     renderSupportCell(support),
   ]);
   return html`<h3>Accommodations and supports</h3>

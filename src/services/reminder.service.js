@@ -85,7 +85,7 @@ export function createReminderSync(database, reminderScheduler) {
      * permission if needed, because imported reminders may be the first on this phone.
      */
     resetReminders() {
-      enqueueTask(() => reminderScheduler.clearAll());
+      enqueueTask(() => reminderScheduler.clearNotifications());
       return enqueueTask(() => reconcileReminders(reminderScheduler.requestPermission));
     },
   };

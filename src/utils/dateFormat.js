@@ -42,7 +42,7 @@ function isSameYear(firstDate, secondDate) {
 }
 
 /** "Nov" */
-export function formatMonth(date) {
+export function formatShortMonth(date) {
   return getMonthName(date).slice(0, 3);
 }
 
@@ -58,7 +58,7 @@ export function formatWeekday(date) {
 
 /** "Nov 3" */
 export function formatMonthDay(date) {
-  return `${formatMonth(date)} ${formatDayOfMonth(date)}`;
+  return `${formatShortMonth(date)} ${formatDayOfMonth(date)}`;
 }
 
 /** "November 2026" */
@@ -72,7 +72,7 @@ export function formatWeekdayDate(date) {
 }
 
 /** "Nov 3, 2026" */
-export function formatDate(date) {
+export function formatMediumDate(date) {
   return `${formatMonthDay(date)}, ${getYear(date)}`;
 }
 
@@ -83,7 +83,7 @@ export function formatFullDate(date) {
 
 /** "Jan 8" in the year of `today`, otherwise "Nov 3, 2026". */
 export function formatShortDate(date, today) {
-  return isSameYear(date, today) ? formatMonthDay(date) : formatDate(date);
+  return isSameYear(date, today) ? formatMonthDay(date) : formatMediumDate(date);
 }
 
 /** "Yesterday", "Today", "Tomorrow" or undefined. */
@@ -95,13 +95,14 @@ export function getRelativeDayLabel(date, today) {
 export function formatRelativeDate(date, today) {
   return (
     getRelativeDayLabel(date, today) ??
-    (isSameYear(date, today) ? formatWeekdayDate(date) : formatDate(date))
+    (isSameYear(date, today) ? formatWeekdayDate(date) : formatMediumDate(date))
   );
 }
 
 /** "Jan 11 – 17" or "Nov 9, 2026 – Jan 17, 2027". The year of `today`, if given, is omitted. */
 export function formatRange({ startDate, endDate }, today) {
-  if (!isSameYear(startDate, endDate)) return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  if (!isSameYear(startDate, endDate))
+    return `${formatMediumDate(startDate)} – ${formatMediumDate(endDate)}`;
 
   const yearSuffix = today && isSameYear(endDate, today) ? '' : `, ${getYear(endDate)}`;
   if (startDate === endDate) return `${formatMonthDay(startDate)}${yearSuffix}`;
@@ -127,7 +128,7 @@ export function formatTimestampTime(timestamp) {
   return lightFormat(timestamp, 'h:mm a');
 }
 
-export function formatTime(time) {
+export function formatTimeOfDay(time) {
   // Any date without a daylight-saving change serves.
   return formatTimestampTime(toTimestamp('2000-01-01', time));
 }

@@ -1,15 +1,15 @@
 const NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 6 });
 
-export function formatNumber(value) {
+export function formatDecimal(value) {
   return NUMBER_FORMAT.format(value);
 }
 
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+  return `${formatDecimal(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function formatMinutes(minutes) {
-  return `${formatNumber(minutes)} min`;
+  return `${formatDecimal(minutes)} min`;
 }
 
 /** Joins the non-empty `parts` with a middle dot. */

@@ -96,8 +96,8 @@ test('a listed id can be canceled', async () => {
   expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('id-1');
 });
 
-test('clearAll cancels scheduled notifications and dismisses delivered ones', async () => {
-  await createScheduler().clearAll();
+test('clearNotifications cancels scheduled notifications and dismisses delivered ones', async () => {
+  await createScheduler().clearNotifications();
 
   expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();

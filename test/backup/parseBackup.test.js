@@ -69,6 +69,17 @@ test.each([
   expect(getRejectionReason(encodeBackup(dataset))).toMatch('another child’s meeting');
 });
 
+test.each(['2026-08-20T16:00:00', '2026-02-30T16:00:00.000Z', 'yesterday'])(
+  'the timestamp %s is rejected',
+  (timestamp) => {
+    const text = CLEAN_TEXT.replace('2026-08-20T16:00:00.000Z', timestamp);
+
+    expect(getRejectionReason(Buffer.from(text))).toBe(
+      'Child 1 has a missing or invalid value for “created at”.',
+    );
+  },
+);
+
 test('two plan changes on one date are rejected', () => {
   expect(
     getRejectionReason(encodeBackup(buildDataset({ services: [{}], priorPlans: [{}, {}] }))),
@@ -83,6 +94,8 @@ test.each([
   ['escaped characters', CLEAN_TEXT.replace(/[\u0080-\uffff<&]/g, escapeCharacter)],
   ['unknown keys', CLEAN_TEXT.replaceAll('"id":', '"color": "red", "id":')],
   ['timestamps with an offset', CLEAN_TEXT.replaceAll('T16:00:00.000Z', 'T09:00:00-07:00')],
+  ['a space in its timestamps', CLEAN_TEXT.replaceAll('T16:00', ' 16:00')],
+  ['offsets without a colon', CLEAN_TEXT.replaceAll('T16:00:00.000Z', 'T17:00:00+0100')],
   ['enum values in another spelling', CLEAN_TEXT.replaceAll('"school_report"', '"School-Report"')],
 ])('a backup saved again with %s reads the same', (description, text) => {
   expect(text).not.toBe(CLEAN_TEXT);

@@ -19,7 +19,7 @@ function createFakeReminderScheduler() {
       tapListeners.add(listener);
       return () => tapListeners.delete(listener);
     },
-    async clearAll() {
+    async clearNotifications() {
       scheduler.scheduledById.clear();
       scheduler.deliveredIds = [];
     },

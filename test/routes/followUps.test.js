@@ -170,6 +170,19 @@ test('tapping a sibling’s reminder opens its follow-up and selects that child'
   expect(getControl('Theo, switch child')).toBeOnTheScreen();
 });
 
+test('the tap that launched the app opens its follow-up', async () => {
+  await renderApp(buildDataset({ followUps: [{}] }), {
+    configure({ reminderScheduler }) {
+      reminderScheduler.subscribeToTaps = (listener) => {
+        listener('followUps-1');
+        return () => {};
+      };
+    },
+  });
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Email the OT');
+});
+
 test('tapping the reminder of a deleted follow-up says so', async () => {
   const { reminderScheduler } = await renderWithPermission({});
 

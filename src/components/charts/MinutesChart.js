@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PALETTE, TONES } from '../../theme/colors';
 import { AppText } from '../ui/AppText';
-import { Column, Row } from '../ui/Flex';
+import { FlexColumn, FlexRow } from '../ui/Flex';
 import { ChartLegend } from './ChartLegend';
 
 const PLOT_HEIGHT = 96;
@@ -40,18 +40,18 @@ export function MinutesChart({ periodTotals, startLabel, endLabel, description }
     },
   ];
   return (
-    <Column accessible aria-label={description} gap={6} role="img">
+    <FlexColumn accessible aria-label={description} gap={6} role="img">
       <View style={styles.plot}>
         {periodTotals.map((totals) => (
           <PeriodBar key={totals.startDate} scale={PLOT_HEIGHT / maxMinutes} totals={totals} />
         ))}
       </View>
-      <Row isSpread style={periodTotals.length === 1 && styles.centered}>
+      <FlexRow isSpread style={periodTotals.length === 1 && styles.centered}>
         <AppText variant="small">{startLabel}</AppText>
         {periodTotals.length > 1 && <AppText variant="small">{endLabel}</AppText>}
-      </Row>
+      </FlexRow>
       <ChartLegend entries={legendEntries.filter(Boolean)} />
-    </Column>
+    </FlexColumn>
   );
 }
 

@@ -7,7 +7,7 @@ import { getMarkerPath, layOutProgressChart } from '../../domain/progressChart';
 import { PALETTE, TONES } from '../../theme/colors';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../ui/AppText';
-import { Column } from '../ui/Flex';
+import { FlexColumn } from '../ui/Flex';
 import { ChartLegend } from './ChartLegend';
 
 const CHART_HEIGHT = 150;
@@ -60,7 +60,7 @@ export function ProgressChart({ goal, notes, metric }) {
   }));
 
   return (
-    <Column
+    <FlexColumn
       accessible
       aria-label={`Chart of ${formatCount(chart.points.length, metric)}, listed under Progress history`}
       gap={8}
@@ -102,7 +102,7 @@ export function ProgressChart({ goal, notes, metric }) {
         ))}
       </View>
       <ChartLegend entries={legendEntries} />
-    </Column>
+    </FlexColumn>
   );
 }
 

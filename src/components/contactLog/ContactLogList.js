@@ -11,7 +11,7 @@ import { SPACING } from '../../theme/metrics';
 import { formatRelativeDate } from '../../utils/dateFormat';
 import { openScreen } from '../../utils/navigation';
 import { joinParts } from '../../utils/text';
-import { LinkButton } from '../ui/ActionButton';
+import { LinkButton } from '../ui/AppButton';
 import { AddButton } from '../ui/AddButton';
 import { AppText } from '../ui/AppText';
 import { StatusBadge } from '../ui/Badges';

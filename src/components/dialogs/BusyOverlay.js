@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackBlock } from '../../hooks/useBackBlock';
 import { PALETTE } from '../../theme/colors';
 import { AppText } from '../ui/AppText';
-import { Panel } from '../ui/Panel';
+import { ContentCard } from '../ui/ContentCard';
 
 export function BusyOverlay({ message }) {
   useAnnouncement(message);
@@ -13,10 +13,10 @@ export function BusyOverlay({ message }) {
   return (
     <Portal>
       <View aria-modal style={[StyleSheet.absoluteFill, styles.backdrop]}>
-        <Panel style={styles.panel}>
+        <ContentCard style={styles.panel}>
           <ActivityIndicator aria-label={message} size={32} />
           <AppText variant="strong">{message}</AppText>
-        </Panel>
+        </ContentCard>
       </View>
     </Portal>
   );

@@ -4,9 +4,9 @@ import { Dialog, Portal } from 'react-native-paper';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { PALETTE, TONES } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
-import { ActionButton } from '../ui/ActionButton';
+import { AppButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
-import { Row } from '../ui/Flex';
+import { FlexRow } from '../ui/Flex';
 
 const MAX_HEIGHT_FRACTION = 0.82;
 
@@ -47,17 +47,17 @@ export function ConfirmationDialog({
           {message && <AppText color={PALETTE.secondaryText}>{message}</AppText>}
           {children}
         </ScrollView>
-        <Row gap={0} isWrapping style={styles.actions}>
-          <ActionButton label={cancelLabel} onPress={onCancel} variant="text" />
+        <FlexRow gap={0} isWrapping style={styles.actions}>
+          <AppButton label={cancelLabel} onPress={onCancel} variant="text" />
           {confirmLabel && (
-            <ActionButton
+            <AppButton
               label={confirmLabel}
               onPress={onConfirm}
               tone={isDestructive ? TONES.danger : TONES.brand}
               variant="text"
             />
           )}
-        </Row>
+        </FlexRow>
       </Dialog>
     </Portal>
   );

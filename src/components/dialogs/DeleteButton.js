@@ -7,7 +7,7 @@ import { TONES } from '../../theme/colors';
 import { attemptWrite } from '../../utils/attemptWrite';
 import { capitalizeText } from '../../utils/text';
 import { showToast } from '../../utils/toast';
-import { ActionButton } from '../ui/ActionButton';
+import { AppButton } from '../ui/AppButton';
 import { ConfirmationDialog } from './ConfirmationDialog';
 
 /** Asks, then deletes the record `id` with the repository function `deleteRecord`. */
@@ -29,7 +29,7 @@ export function DeleteButton({ recordName, id, deleteRecord, consequence, onDele
 
   return (
     <>
-      <ActionButton
+      <AppButton
         label={`Delete ${recordName}`}
         onPress={requestConfirmation}
         tone={TONES.danger}

@@ -7,10 +7,10 @@ import { formatShortDate } from '../../utils/dateFormat';
 import { toDateString } from '../../utils/dates';
 import { BusyOverlay } from '../dialogs/BusyOverlay';
 import { ConfirmationDialog } from '../dialogs/ConfirmationDialog';
-import { Column } from '../ui/Flex';
+import { FlexColumn } from '../ui/Flex';
 import { InlineNotice } from '../ui/InlineNotice';
 import { NavigationRow } from '../ui/ListRow';
-import { RowGroup } from '../ui/Panel';
+import { RowGroup } from '../ui/ContentCard';
 import { TitledSection } from '../ui/SectionHeading';
 import { ImportDialogs } from './ImportDialogs';
 
@@ -24,7 +24,7 @@ export function BackupSection({ lastBackupAt, today }) {
 
   return (
     <TitledSection title="Backup">
-      <Column>
+      <FlexColumn>
         <RowGroup>
           <NavigationRow
             icon="share-outline"
@@ -50,7 +50,7 @@ export function BackupSection({ lastBackupAt, today }) {
           message="A backup file is not encrypted: anyone who has it can read it. A new phone starts empty, so keep a copy somewhere private, away from this phone."
           tone={TONES.neutral}
         />
-      </Column>
+      </FlexColumn>
       {backupExport.busyMessage && <BusyOverlay message={backupExport.busyMessage} />}
       {backupExport.isConfirming && (
         <ConfirmationDialog

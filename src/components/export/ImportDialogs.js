@@ -1,6 +1,6 @@
 import { TONES } from '../../theme/colors';
 import { formatTimestamp } from '../../utils/dateFormat';
-import { capitalizeText, formatCount, formatNumber } from '../../utils/text';
+import { capitalizeText, formatCount, formatDecimal } from '../../utils/text';
 import { BusyOverlay } from '../dialogs/BusyOverlay';
 import { ConfirmationDialog } from '../dialogs/ConfirmationDialog';
 import { FigureTable } from '../ui/FigureTable';
@@ -12,8 +12,8 @@ function ImportPreviewDialog({ preview, onCancel, onConfirm }) {
     .filter(({ backupCount, deviceCount }) => backupCount + deviceCount > 0)
     .map(({ label, backupCount, deviceCount }) => [
       capitalizeText(label),
-      formatNumber(backupCount),
-      formatNumber(deviceCount),
+      formatDecimal(backupCount),
+      formatDecimal(deviceCount),
     ]);
   return (
     <ConfirmationDialog

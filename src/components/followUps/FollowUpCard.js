@@ -7,9 +7,9 @@ import { PALETTE, TONES } from '../../theme/colors';
 import { CARD_STYLE, SPACING } from '../../theme/metrics';
 import { getCurrentTimestamp } from '../../utils/dates';
 import { openScreen } from '../../utils/navigation';
-import { IconButton } from '../ui/ActionButton';
+import { IconButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
-import { Row } from '../ui/Flex';
+import { FlexRow } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
@@ -30,7 +30,7 @@ export function FollowUpCard({ followUp, today, onToggle }) {
   const hasUpcomingReminder =
     !isCompleted && followUp.reminderAt !== null && followUp.reminderAt > getCurrentTimestamp();
   return (
-    <Row gap={0} style={[CARD_STYLE, styles.card]}>
+    <FlexRow gap={0} style={[CARD_STYLE, styles.card]}>
       <IconButton
         aria-checked={isCompleted}
         color={isCompleted ? TONES.goals.accent : PALETTE.subtleText}
@@ -53,12 +53,12 @@ export function FollowUpCard({ followUp, today, onToggle }) {
             <DateLabel followUp={followUp} today={today} /> · {FOLLOW_UP_TYPE_LABELS[followUp.type]}
           </AppText>
           {followUp.meeting && (
-            <Row gap={4}>
+            <FlexRow gap={4}>
               <Icon name="link" size={14} />
               <AppText style={styles.text} variant="caption">
                 {describeMeeting(followUp.meeting, today)}
               </AppText>
-            </Row>
+            </FlexRow>
           )}
         </View>
         {hasUpcomingReminder && (
@@ -67,7 +67,7 @@ export function FollowUpCard({ followUp, today, onToggle }) {
           </View>
         )}
       </Touchable>
-    </Row>
+    </FlexRow>
   );
 }
 

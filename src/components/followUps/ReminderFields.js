@@ -8,7 +8,7 @@ import { openScreen } from '../../utils/navigation';
 import { FieldPair } from '../forms/FieldFrame';
 import { PickerField } from '../forms/fields';
 import { InlineNotice } from '../ui/InlineNotice';
-import { Panel } from '../ui/Panel';
+import { ContentCard } from '../ui/ContentCard';
 import { SwitchRow } from '../ui/SwitchRow';
 import { NotificationsOffNotice } from './NotificationsOffNotice';
 
@@ -29,7 +29,7 @@ export function ReminderFields() {
   }
 
   return (
-    <Panel>
+    <ContentCard>
       <SwitchRow
         description="A notification on this phone"
         label="Remind me"
@@ -53,6 +53,6 @@ export function ReminderFields() {
           )}
         </>
       )}
-    </Panel>
+    </ContentCard>
   );
 }

@@ -5,7 +5,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { ConfirmationDialog } from '../dialogs/ConfirmationDialog';
 import { ScreenFrame } from '../layout/ScreenFrame';
 import { TitleBar } from '../layout/TitleBar';
-import { ActionButton } from '../ui/ActionButton';
+import { AppButton } from '../ui/AppButton';
 import { FieldError } from './FieldFrame';
 
 function DiscardGuard({ isFinished, onDiscard, onExit }) {
@@ -38,7 +38,7 @@ function DiscardGuard({ isFinished, onDiscard, onExit }) {
 /** Is disabled while the enclosing form is invalid. */
 export function SubmitButton({ label = 'Save', isDisabled = false, ...props }) {
   const { isValid } = useFormState();
-  return <ActionButton isDisabled={isDisabled || !isValid} label={label} {...props} />;
+  return <AppButton isDisabled={isDisabled || !isValid} label={label} {...props} />;
 }
 
 /**

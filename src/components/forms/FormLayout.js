@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { InputFocusContext, useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { SPACING } from '../../theme/metrics';
-import { Row } from '../ui/Flex';
+import { FlexRow } from '../ui/Flex';
 import { FormFrame, SubmitButton } from './FormFrame';
 
 /** A scrolling form with Save. `canAddAnother` adds a button that saves and empties the form. */
@@ -21,7 +21,7 @@ export function FormLayout({
   }
 
   const saveActions = (
-    <Row style={styles.actions}>
+    <FlexRow style={styles.actions}>
       {canAddAnother && (
         <SubmitButton
           label="Save and add another"
@@ -31,7 +31,7 @@ export function FormLayout({
         />
       )}
       <SubmitButton label={saveLabel} onPress={recordForm.saveAndClose} style={styles.save} />
-    </Row>
+    </FlexRow>
   );
 
   return (

@@ -6,9 +6,9 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { useToday } from '../../hooks/useToday';
 import { PALETTE, TONES } from '../../theme/colors';
 import { INPUT_STYLE, SPACING } from '../../theme/metrics';
-import { formatDate, formatMonthDay, formatTime } from '../../utils/dateFormat';
+import { formatMediumDate, formatMonthDay, formatTimeOfDay } from '../../utils/dateFormat';
 import { parseDate, toDateString, toTimestamp, toTimeString } from '../../utils/dates';
-import { IconButton } from '../ui/ActionButton';
+import { IconButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
@@ -18,13 +18,13 @@ const MODES = {
   date: {
     icon: 'calendar-outline',
     formatValue: (date, today) =>
-      date === today ? `Today, ${formatMonthDay(date)}` : formatDate(date),
+      date === today ? `Today, ${formatMonthDay(date)}` : formatMediumDate(date),
     toPickerValue: (date, today) => parseDate(date ?? today),
     fromPickerValue: toDateString,
   },
   time: {
     icon: 'time-outline',
-    formatValue: formatTime,
+    formatValue: formatTimeOfDay,
     toPickerValue: (time, today) => new Date(toTimestamp(today, time)),
     fromPickerValue: toTimeString,
   },

@@ -1,5 +1,5 @@
-import { ChipRow, OptionChip } from '../ui/Chips';
-import { Column } from '../ui/Flex';
+import { ChipGroup, OptionChip } from '../ui/Chips';
+import { FlexColumn } from '../ui/Flex';
 import { FieldPair } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 
@@ -8,8 +8,8 @@ export function RangeSelector({ selection, isScrollable }) {
   const { options, selectedKey, customRange, customError, setSelectedKey, setCustomRange } =
     selection;
   return (
-    <Column gap={6}>
-      <ChipRow isScrollable={isScrollable}>
+    <FlexColumn gap={6}>
+      <ChipGroup isScrollable={isScrollable}>
         {options.map(({ key, label }) => (
           <OptionChip
             isSelected={key === selectedKey}
@@ -18,7 +18,7 @@ export function RangeSelector({ selection, isScrollable }) {
             onPress={() => setSelectedKey(key)}
           />
         ))}
-      </ChipRow>
+      </ChipGroup>
       {selectedKey === 'custom' && (
         <FieldPair>
           <PickerButton
@@ -34,6 +34,6 @@ export function RangeSelector({ selection, isScrollable }) {
           />
         </FieldPair>
       )}
-    </Column>
+    </FlexColumn>
   );
 }

@@ -1,6 +1,6 @@
 import { useController, useFormContext } from 'react-hook-form';
 
-import { ChipRow, OptionChip } from '../ui/Chips';
+import { ChipGroup, OptionChip } from '../ui/Chips';
 import { FieldFrame } from './FieldFrame';
 import { TextBox } from './TextBox';
 
@@ -35,7 +35,7 @@ export function TextInputField({
   const text = String(field.value ?? '');
 
   const suggestionChips = suggestions.length > 0 && (
-    <ChipRow isScrollable>
+    <ChipGroup isScrollable>
       {suggestions.map((suggestion) => (
         <OptionChip
           isSelected={suggestion === text}
@@ -45,7 +45,7 @@ export function TextInputField({
           role="button"
         />
       ))}
-    </ChipRow>
+    </ChipGroup>
   );
 
   return (

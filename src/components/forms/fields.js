@@ -2,7 +2,7 @@
 import { useController } from 'react-hook-form';
 
 import { toggleItem } from '../../utils/arrays';
-import { ChipRow, OptionChip } from '../ui/Chips';
+import { ChipGroup, OptionChip } from '../ui/Chips';
 import { Segments } from '../ui/Segments';
 import { FieldFrame, FieldPair } from './FieldFrame';
 import { PickerButton } from './PickerButton';
@@ -42,7 +42,7 @@ export function ChoiceField({
   const { field, fieldState } = useController({ name, rules: { deps } });
   return (
     <FieldFrame error={fieldState.error?.message} hint={hint} isRequired={isRequired} label={label}>
-      <ChipRow isScrollable={isScrollable}>
+      <ChipGroup isScrollable={isScrollable}>
         {Object.entries(labels).map(([value, text]) => (
           <OptionChip
             isSelected={value === field.value}
@@ -51,7 +51,7 @@ export function ChoiceField({
             onPress={() => field.onChange(isClearable && value === field.value ? null : value)}
           />
         ))}
-      </ChipRow>
+      </ChipGroup>
     </FieldFrame>
   );
 }
@@ -60,7 +60,7 @@ export function ChoiceField({
 export function CheckboxChips({ labels, values, onChange, ...frameProps }) {
   return (
     <FieldFrame {...frameProps}>
-      <ChipRow>
+      <ChipGroup>
         {Object.entries(labels).map(([value, text]) => (
           <OptionChip
             isSelected={values.includes(value)}
@@ -70,7 +70,7 @@ export function CheckboxChips({ labels, values, onChange, ...frameProps }) {
             role="checkbox"
           />
         ))}
-      </ChipRow>
+      </ChipGroup>
     </FieldFrame>
   );
 }

@@ -4,10 +4,10 @@ import { getLatestValue, hasMeasurements } from '../../domain/goalProgress';
 import { TONES } from '../../theme/colors';
 import { ProgressChart } from '../charts/ProgressChart';
 import { AppText } from '../ui/AppText';
-import { Figure } from '../ui/Figure';
-import { Row } from '../ui/Flex';
+import { KeyFigure } from '../ui/KeyFigure';
+import { FlexRow } from '../ui/Flex';
 import { LabeledTextGroup } from '../ui/LabeledText';
-import { Panel } from '../ui/Panel';
+import { ContentCard } from '../ui/ContentCard';
 import { Segments } from '../ui/Segments';
 
 const METRIC_LABELS = { rating: 'Rating', measurement: 'Measurement' };
@@ -21,21 +21,21 @@ export function GoalOverview({ goal, notes }) {
 
   return (
     <>
-      <Panel tone={TONES.goals}>
+      <ContentCard tone={TONES.goals}>
         <AppText selectable>{goal.text}</AppText>
         {isMeasured && (
-          <Row gap={24} isWrapping style={{ alignItems: 'flex-end' }}>
-            <Figure label="Baseline" tone={TONES.goals} value={goal.baselineValue} />
-            <Figure label="Latest" tone={TONES.goals} value={latestValue} />
-            <Figure label="Target" tone={TONES.goals} value={goal.targetValue} />
+          <FlexRow gap={24} isWrapping style={{ alignItems: 'flex-end' }}>
+            <KeyFigure label="Baseline" tone={TONES.goals} value={goal.baselineValue} />
+            <KeyFigure label="Latest" tone={TONES.goals} value={latestValue} />
+            <KeyFigure label="Target" tone={TONES.goals} value={goal.targetValue} />
             <AppText style={{ maxWidth: '100%' }} variant="caption">
               {goal.unit}
             </AppText>
-          </Row>
+          </FlexRow>
         )}
-      </Panel>
+      </ContentCard>
       {notes.length > 0 && (
-        <Panel>
+        <ContentCard>
           {isMeasured && (
             <Segments
               label="Chart"
@@ -45,7 +45,7 @@ export function GoalOverview({ goal, notes }) {
             />
           )}
           <ProgressChart goal={goal} metric={metric} notes={notes} />
-        </Panel>
+        </ContentCard>
       )}
       <LabeledTextGroup
         entries={[

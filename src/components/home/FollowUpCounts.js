@@ -4,10 +4,10 @@ import { FOLLOW_UP_STATE_LABELS } from '../../config/labels';
 import { TONES } from '../../theme/colors';
 import { CARD_STYLE, SPACING } from '../../theme/metrics';
 import { openTab } from '../../utils/navigation';
-import { formatCount, formatNumber } from '../../utils/text';
+import { formatCount, formatDecimal } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { IconBadge } from '../ui/Badges';
-import { getTintStyle } from '../ui/Panel';
+import { getTintStyle } from '../ui/ContentCard';
 import { Touchable } from '../ui/Touchable';
 
 function CountTile({ state, count, icon, tone }) {
@@ -20,7 +20,7 @@ function CountTile({ state, count, icon, tone }) {
       <IconBadge icon={icon} tone={tone} />
       <View>
         <AppText color={tone.figure} variant="figure">
-          {formatNumber(count)}
+          {formatDecimal(count)}
         </AppText>
         <AppText variant="caption">{FOLLOW_UP_STATE_LABELS[state]}</AppText>
       </View>

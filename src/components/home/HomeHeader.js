@@ -4,25 +4,25 @@ import { describeSchool } from '../../domain/schoolYears';
 import { HEADER_HEIGHT, SPACING } from '../../theme/metrics';
 import { openScreen } from '../../utils/navigation';
 import { ChildSwitchButton } from '../layout/TabFrame';
-import { IconButton } from '../ui/ActionButton';
+import { IconButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
 import { InitialBadge } from '../ui/Badges';
-import { Row } from '../ui/Flex';
+import { FlexRow } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 
 export function HomeHeader({ child }) {
   const school = describeSchool(child);
   return (
-    <Row style={styles.header}>
+    <FlexRow style={styles.header}>
       <ChildSwitchButton child={child} style={styles.childButton}>
         <InitialBadge name={child.name} />
         <View style={styles.shrinking}>
-          <Row gap={4}>
+          <FlexRow gap={4}>
             <AppText numberOfLines={1} style={styles.shrinking} variant="title">
               {child.name}
             </AppText>
             <Icon name="chevron-down" size={16} />
-          </Row>
+          </FlexRow>
           {school ? (
             <AppText numberOfLines={1} variant="caption">
               {school}
@@ -35,7 +35,7 @@ export function HomeHeader({ child }) {
         label="Search"
         onPress={() => openScreen('/search', { childId: child.id })}
       />
-    </Row>
+    </FlexRow>
   );
 }
 

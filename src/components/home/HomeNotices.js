@@ -1,9 +1,9 @@
 import { TONES } from '../../theme/colors';
-import { formatDate } from '../../utils/dateFormat';
+import { formatMediumDate } from '../../utils/dateFormat';
 import { openScreen } from '../../utils/navigation';
 import { InlineNotice } from '../ui/InlineNotice';
 
-export function HomeNotices({ child, draftKeys, today }) {
+export function HomeNotices({ child, draftKeys, shouldPromptBackup, today }) {
   return (
     <>
       {draftKeys.map((draftKey) => (
@@ -20,22 +20,19 @@ export function HomeNotices({ child, draftKeys, today }) {
         <InlineNotice
           actionLabel="Start new school year"
           icon="school"
-          message={`The school year ended on ${formatDate(child.schoolYearEnd)}.`}
+          message={`The school year ended on ${formatMediumDate(child.schoolYearEnd)}.`}
           onAction={() => openScreen('/calendar/new-year', { childId: child.id })}
         />
       )}
+      {shouldPromptBackup && (
+        <InlineNotice
+          actionLabel="Back up now"
+          icon="save"
+          message="Some changes exist only on this phone, with no backup in the last 30 days."
+          onAction={() => openScreen('/export', { childId: child.id, section: 'backup' })}
+          tone={TONES.neutral}
+        />
+      )}
     </>
-  );
-}
-
-export function BackupPrompt({ childId }) {
-  return (
-    <InlineNotice
-      actionLabel="Back up now"
-      icon="save"
-      message="Some changes exist only on this phone, with no backup in the last 30 days."
-      onAction={() => openScreen('/export', { childId, section: 'backup' })}
-      tone={TONES.neutral}
-    />
   );
 }

@@ -8,11 +8,11 @@ import { formatTimestampTime, formatWeekday, getRelativeDayLabel } from '../../u
 import { countDaysBetween, toDateString } from '../../utils/dates';
 import { openScreen } from '../../utils/navigation';
 import { formatCount } from '../../utils/text';
-import { ActionButton } from '../ui/ActionButton';
+import { AppButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
 import { DateBadge } from '../ui/Badges';
 import { ListRow, NavigationRow } from '../ui/ListRow';
-import { RowGroup } from '../ui/Panel';
+import { RowGroup } from '../ui/ContentCard';
 
 function NextMeetingRow({ meeting, today }) {
   const date = toDateString(meeting.dateTime);
@@ -21,7 +21,7 @@ function NextMeetingRow({ meeting, today }) {
   return (
     <ListRow
       accessory={
-        <ActionButton
+        <AppButton
           label="Prepare"
           onPress={() => openScreen('/meeting/prepare', { meetingId: meeting.id })}
           style={styles.prepareButton}

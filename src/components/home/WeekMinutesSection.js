@@ -7,12 +7,12 @@ import { TONES } from '../../theme/colors';
 import { RADII } from '../../theme/metrics';
 import { formatRange } from '../../utils/dateFormat';
 import { openScreen } from '../../utils/navigation';
-import { formatMinutes, formatNumber, joinParts } from '../../utils/text';
+import { formatMinutes, formatDecimal, joinParts } from '../../utils/text';
 import { MinutesBar } from '../services/MinutesBar';
-import { IconButton } from '../ui/ActionButton';
+import { IconButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
 import { ListRow, NavigationRow } from '../ui/ListRow';
-import { RowGroup } from '../ui/Panel';
+import { RowGroup } from '../ui/ContentCard';
 import { TitledSection } from '../ui/SectionHeading';
 
 function describeProgress({ plan, totals }) {
@@ -22,7 +22,7 @@ function describeProgress({ plan, totals }) {
     isUnlogged ? 'Nothing logged' : describePercentage(totals),
     totals.isEstimate &&
       totals.plannedMinutes > 0 &&
-      `estimate of ${formatNumber(plan.plannedMinutes)} a month`,
+      `estimate of ${formatDecimal(plan.plannedMinutes)} a month`,
   );
 }
 
@@ -43,7 +43,7 @@ function WeekMinutesRow({ entry }) {
       onPress={() => openScreen('/service/detail', params)}
       status={
         <AppText color={TONES.services.figure} variant="strong">
-          {formatNumber(totals.deliveredMinutes)}/{formatMinutes(totals.plannedMinutes)}
+          {formatDecimal(totals.deliveredMinutes)}/{formatMinutes(totals.plannedMinutes)}
         </AppText>
       }
       title={service.name}
@@ -54,7 +54,7 @@ function WeekMinutesRow({ entry }) {
         {totals.missedMinutes > 0 && (
           <AppText color={TONES.followUps.figure} variant="captionStrong">
             {' '}
-            · {formatNumber(totals.missedMinutes)} missed
+            · {formatDecimal(totals.missedMinutes)} missed
           </AppText>
         )}
       </AppText>

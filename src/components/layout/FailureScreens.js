@@ -1,12 +1,12 @@
 import { NewerDatabaseError } from '../../db/initializeDatabase';
 import { TONES } from '../../theme/colors';
-import { ActionButton } from '../ui/ActionButton';
+import { AppButton } from '../ui/AppButton';
 import { CenteredMessage } from '../ui/CenteredMessage';
 import { ScreenFrame } from './ScreenFrame';
 
 function FailureScreen({ title, message, onRetry }) {
   return (
-    <ScreenFrame footer={<ActionButton label="Try again" onPress={onRetry} />}>
+    <ScreenFrame footer={<AppButton label="Try again" onPress={onRetry} />}>
       <CenteredMessage icon="alert-circle" message={message} title={title} tone={TONES.danger} />
     </ScreenFrame>
   );

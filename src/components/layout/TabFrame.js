@@ -5,7 +5,7 @@ import { HEADER_HEIGHT, RADII, SPACING } from '../../theme/metrics';
 import { openScreen } from '../../utils/navigation';
 import { AppText } from '../ui/AppText';
 import { IconBadge, InitialBadge } from '../ui/Badges';
-import { Column, Row } from '../ui/Flex';
+import { FlexColumn, FlexRow } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { ScreenFrame } from './ScreenFrame';
@@ -25,13 +25,13 @@ export function TabFrame({ area, child, toolbar, children }) {
   const { width, fontScale } = useWindowDimensions();
   const maxNameWidth = (width / 5) * fontScale;
   const header = (
-    <Row isSpread style={styles.header}>
-      <Row gap={SPACING.gap}>
+    <FlexRow isSpread style={styles.header}>
+      <FlexRow gap={SPACING.gap}>
         <IconBadge icon={area.icon} tone={area.tone} />
         <AppText role="heading" variant="title">
           {area.title}
         </AppText>
-      </Row>
+      </FlexRow>
       <ChildSwitchButton child={child} style={styles.childButton}>
         <InitialBadge name={child.name} size={32} />
         <AppText numberOfLines={1} style={{ maxWidth: maxNameWidth }} variant="label">
@@ -39,11 +39,11 @@ export function TabFrame({ area, child, toolbar, children }) {
         </AppText>
         <Icon name="chevron-down" size={16} />
       </ChildSwitchButton>
-    </Row>
+    </FlexRow>
   );
   return (
     <ScreenFrame header={header} isTab>
-      {toolbar && <Column style={styles.toolbar}>{toolbar}</Column>}
+      {toolbar && <FlexColumn style={styles.toolbar}>{toolbar}</FlexColumn>}
       {children}
     </ScreenFrame>
   );

@@ -2,15 +2,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { HEADER_HEIGHT } from '../../theme/metrics';
-import { ActionButton, IconButton } from '../ui/ActionButton';
+import { AppButton, IconButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
-import { Row } from '../ui/Flex';
+import { FlexRow } from '../ui/Flex';
 
 /** The header of a pushed screen. `children` replace the title. */
 export function TitleBar({ title, subtitle, isForm = false, onEdit, children }) {
   const { goBack } = useStackNavigation();
   return (
-    <Row gap={2} style={styles.bar}>
+    <FlexRow gap={2} style={styles.bar}>
       <IconButton
         icon={isForm ? 'close' : 'arrow-back'}
         label={isForm ? 'Close' : 'Back'}
@@ -28,8 +28,8 @@ export function TitleBar({ title, subtitle, isForm = false, onEdit, children }) 
           </AppText>
         ) : null}
       </View>
-      {onEdit && <ActionButton label="Edit" onPress={onEdit} variant="text" />}
-    </Row>
+      {onEdit && <AppButton label="Edit" onPress={onEdit} variant="text" />}
+    </FlexRow>
   );
 }
 

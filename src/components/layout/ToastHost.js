@@ -6,7 +6,7 @@ import Toast from 'react-native-toast-message';
 
 import { PALETTE, TONES } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
-import { ActionButton } from '../ui/ActionButton';
+import { AppButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
@@ -31,7 +31,7 @@ function ToastMessage({ type, text1, isVisible, hide, props, onLayout }) {
         {text1}
       </AppText>
       {props.onUndo && (
-        <ActionButton label="Undo" onPress={handleUndo} tone={UNDO_TONE} variant="text" />
+        <AppButton label="Undo" onPress={handleUndo} tone={UNDO_TONE} variant="text" />
       )}
     </View>
   );

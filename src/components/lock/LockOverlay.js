@@ -6,7 +6,7 @@ import { useBackBlock } from '../../hooks/useBackBlock';
 import { useLockCapability } from '../../hooks/useLockCapability';
 import { PALETTE } from '../../theme/colors';
 import { ScreenFrame } from '../layout/ScreenFrame';
-import { ActionButton } from '../ui/ActionButton';
+import { AppButton } from '../ui/AppButton';
 import { AppLogo } from '../ui/AppLogo';
 import { CenteredMessage } from '../ui/CenteredMessage';
 import { describeUnlockMethods } from './describeUnlockMethods';
@@ -18,7 +18,7 @@ function UnlockPrompt({ capability }) {
   const methods = describeUnlockMethods(capability);
   return (
     <ScreenFrame
-      footer={<ActionButton label="Try again" onPress={() => authenticate(PROMPT_MESSAGE)} />}
+      footer={<AppButton label="Try again" onPress={() => authenticate(PROMPT_MESSAGE)} />}
     >
       <CenteredMessage
         message={`Use your ${methods} to open your records.`}
@@ -34,7 +34,7 @@ function MissingPasscodeNotice() {
   const { continueWithoutPasscode } = useLock();
   return (
     <ScreenFrame
-      footer={<ActionButton label="Continue with the lock off" onPress={continueWithoutPasscode} />}
+      footer={<AppButton label="Continue with the lock off" onPress={continueWithoutPasscode} />}
     >
       <CenteredMessage
         message="The lock uses your phone’s passcode, which has been removed. Set a passcode, then turn the lock on again in Settings."

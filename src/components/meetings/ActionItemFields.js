@@ -6,10 +6,10 @@ import { getToday } from '../../utils/dates';
 import { FormSectionHeading } from '../forms/FormSectionHeading';
 import { PickerButton } from '../forms/PickerButton';
 import { TextInputField } from '../forms/TextInputField';
-import { ActionButton, IconButton, LinkButton } from '../ui/ActionButton';
+import { AppButton, IconButton, LinkButton } from '../ui/AppButton';
 import { StatusBadge } from '../ui/Badges';
-import { Row } from '../ui/Flex';
-import { Panel } from '../ui/Panel';
+import { FlexRow } from '../ui/Flex';
+import { ContentCard } from '../ui/ContentCard';
 
 function ActionItemEditor({ index, isLinked, onRemove }) {
   const label = `Action item ${index + 1}`;
@@ -20,7 +20,7 @@ function ActionItemEditor({ index, isLinked, onRemove }) {
   });
 
   return (
-    <Panel style={{ gap: 8, paddingBottom: 6 }}>
+    <ContentCard style={{ gap: 8, paddingBottom: 6 }}>
       <TextInputField label={label} name={textName} placeholder="Who will do what?" />
       {dueDate.value && (
         <PickerButton
@@ -30,7 +30,7 @@ function ActionItemEditor({ index, isLinked, onRemove }) {
           value={dueDate.value}
         />
       )}
-      <Row isSpread>
+      <FlexRow isSpread>
         {isLinked || dueDate.value ? (
           <StatusBadge
             icon="link"
@@ -50,8 +50,8 @@ function ActionItemEditor({ index, isLinked, onRemove }) {
           onPress={onRemove}
           size={20}
         />
-      </Row>
-    </Panel>
+      </FlexRow>
+    </ContentCard>
   );
 }
 
@@ -69,7 +69,7 @@ export function ActionItemFields({ linkedItemIds }) {
           onRemove={() => remove(index)}
         />
       ))}
-      <ActionButton
+      <AppButton
         icon="add"
         label="Add action item"
         onPress={() =>

@@ -4,22 +4,22 @@ import { describeBalanceCaveats, describePercentage } from '../../domain/service
 import { TONES } from '../../theme/colors';
 import { formatRange } from '../../utils/dateFormat';
 import { openScreen } from '../../utils/navigation';
-import { formatMinutes, formatNumber, joinParts } from '../../utils/text';
+import { formatMinutes, formatDecimal, joinParts } from '../../utils/text';
 import { FollowUpSummaryRow } from '../followUps/FollowUpSummaryRow';
 import { RatingBadge } from '../goals/RatingBadge';
 import { MinutesBar } from '../services/MinutesBar';
 import { AppText } from '../ui/AppText';
-import { Column } from '../ui/Flex';
+import { FlexColumn } from '../ui/Flex';
 import { InlineNotice } from '../ui/InlineNotice';
 import { ListRow } from '../ui/ListRow';
-import { Panel, RowGroup } from '../ui/Panel';
-import { EmptyPanel } from '../ui/RowList';
+import { ContentCard, RowGroup } from '../ui/ContentCard';
+import { EmptyCard } from '../ui/RowList';
 import { TitledSection } from '../ui/SectionHeading';
 
 function RowSection({ title, emptyText, rows }) {
   return (
     <TitledSection title={title}>
-      {rows.length > 0 ? <RowGroup>{rows}</RowGroup> : <EmptyPanel text={emptyText} />}
+      {rows.length > 0 ? <RowGroup>{rows}</RowGroup> : <EmptyCard text={emptyText} />}
     </TitledSection>
   );
 }
@@ -39,15 +39,15 @@ function BalanceRow({ service, balance, today }) {
         </AppText>
       }
       subtitle={joinParts(
-        `${formatNumber(balance.deliveredMinutes)} of ${formatMinutes(balance.plannedMinutes)}`,
+        `${formatDecimal(balance.deliveredMinutes)} of ${formatMinutes(balance.plannedMinutes)}`,
         formatRange(balance, today),
       )}
       title={service.name}
     >
       <MinutesBar totals={{ ...balance, missedMinutes: balance.outstandingMinutes }} />
       <AppText variant="caption">
-        {formatNumber(balance.missedMinutes)} missed · {formatNumber(balance.outstandingMinutes)}{' '}
-        not made up · {formatNumber(balance.unaccountedMinutes)} not accounted for
+        {formatDecimal(balance.missedMinutes)} missed · {formatDecimal(balance.outstandingMinutes)}{' '}
+        not made up · {formatDecimal(balance.unaccountedMinutes)} not accounted for
       </AppText>
       {caveats ? <AppText variant="caption">{caveats}</AppText> : null}
     </ListRow>
@@ -70,7 +70,7 @@ function GoalChangeRow({ goal, change }) {
 export function PreparationSections({ preparation, today }) {
   const { previousMeeting, services, goals, followUps } = preparation;
   return (
-    <Column>
+    <FlexColumn>
       <InlineNotice icon="calendar" message={describeCoverage(preparation)} tone={TONES.meetings} />
       <RowSection
         emptyText="No services in these dates."
@@ -89,11 +89,11 @@ export function PreparationSections({ preparation, today }) {
       {previousMeeting && (
         <TitledSection title="Decisions at the previous meeting">
           {previousMeeting.decisions ? (
-            <Panel>
+            <ContentCard>
               <AppText selectable>{previousMeeting.decisions}</AppText>
-            </Panel>
+            </ContentCard>
           ) : (
-            <EmptyPanel text="None recorded." />
+            <EmptyCard text="None recorded." />
           )}
         </TitledSection>
       )}
@@ -104,6 +104,6 @@ export function PreparationSections({ preparation, today }) {
         ))}
         title="Open follow-ups"
       />
-    </Column>
+    </FlexColumn>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AREAS } from '../../config/areas';
 import { findExcerpt } from '../../domain/search';
 import { PALETTE } from '../../theme/colors';
-import { formatDate } from '../../utils/dateFormat';
+import { formatMediumDate } from '../../utils/dateFormat';
 import { openScreen } from '../../utils/navigation';
 import { joinParts } from '../../utils/text';
 import { AppText } from '../ui/AppText';
@@ -56,7 +56,7 @@ export function SearchResultRow({ result, query }) {
     <NavigationRow
       icon={area.icon}
       onPress={() => openScreen(pathname, { [param]: result.targetId })}
-      subtitle={joinParts(label, result.date && formatDate(result.date))}
+      subtitle={joinParts(label, result.date && formatMediumDate(result.date))}
       title={<HighlightedText query={query} text={result.title} variant="strong" />}
       tone={area.tone}
     >

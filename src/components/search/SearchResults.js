@@ -4,7 +4,7 @@ import { MIN_SEARCH_LENGTH } from '../../config/limits';
 import { useQuery } from '../../hooks/useQuery';
 import { searchRecords } from '../../services/search.service';
 import { TONES } from '../../theme/colors';
-import { ActionButton } from '../ui/ActionButton';
+import { AppButton } from '../ui/AppButton';
 import { CenteredMessage } from '../ui/CenteredMessage';
 import { RowList } from '../ui/RowList';
 import { SearchResultRow } from './SearchResultRow';
@@ -48,7 +48,7 @@ export const SearchResults = memo(function Results({ childId, query }) {
     data: group.results,
     renderRow: (result) => <SearchResultRow query={query} result={result} />,
     footer: group.hasMore && (
-      <ActionButton
+      <AppButton
         label={`More from ${group.title}`}
         onPress={() => showMore(group)}
         variant="text"

@@ -11,12 +11,12 @@ import { TONES } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import { formatRange } from '../../utils/dateFormat';
 import { openScreen } from '../../utils/navigation';
-import { formatNumber, joinParts } from '../../utils/text';
-import { LinkButton } from '../ui/ActionButton';
+import { formatDecimal, joinParts } from '../../utils/text';
+import { LinkButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
-import { Figure } from '../ui/Figure';
-import { Column, Row } from '../ui/Flex';
-import { Panel } from '../ui/Panel';
+import { KeyFigure } from '../ui/KeyFigure';
+import { FlexColumn, FlexRow } from '../ui/Flex';
+import { ContentCard } from '../ui/ContentCard';
 
 const HEADLINE_KEYS = ['deliveredMinutes', 'plannedMinutes', 'missedMinutes', 'makeupMinutes'];
 
@@ -31,24 +31,24 @@ export function BalanceCard({ service, balance, today }) {
   const isStartInferred = inferredStartDate !== null && inferredStartDate >= balance.startDate;
   const caveats = describeBalanceCaveats(service, balance);
   return (
-    <Panel style={styles.card} tone={TONES.services}>
-      <Row gap={SPACING.gap} isSpread>
+    <ContentCard style={styles.card} tone={TONES.services}>
+      <FlexRow gap={SPACING.gap} isSpread>
         {HEADLINE_KEYS.map((key) => (
-          <Figure
+          <KeyFigure
             key={key}
             label={BALANCE_LABELS[key]}
             tone={TONES.services}
             value={balance[key]}
           />
         ))}
-      </Row>
-      <Column gap={2}>
+      </FlexRow>
+      <FlexColumn gap={2}>
         <AppText variant="caption">
           <AppText color={TONES.services.figure} variant="captionStrong">
             {describePercentage(balance)}
             {percentage !== null && ' delivered'}
           </AppText>
-          {` · ${formatNumber(outstandingMinutes)} not made up · ${formatNumber(unaccountedMinutes)} not accounted for`}
+          {` · ${formatDecimal(outstandingMinutes)} not made up · ${formatDecimal(unaccountedMinutes)} not accounted for`}
         </AppText>
         {missedMinutesByReason.length > 0 && (
           <AppText variant="caption">
@@ -57,7 +57,8 @@ export function BalanceCard({ service, balance, today }) {
             </AppText>
             {joinParts(
               ...missedMinutesByReason.map(
-                ({ reason, minutes }) => `${describeMissedReason(reason)} ${formatNumber(minutes)}`,
+                ({ reason, minutes }) =>
+                  `${describeMissedReason(reason)} ${formatDecimal(minutes)}`,
               ),
             )}
           </AppText>
@@ -68,7 +69,7 @@ export function BalanceCard({ service, balance, today }) {
         {isStartInferred && (
           <AppText variant="caption">{describeInferredStart(inferredStartDate)}</AppText>
         )}
-        <Row isSpread style={styles.links}>
+        <FlexRow isSpread style={styles.links}>
           <LinkButton label="How it’s counted" onPress={() => openScreen('/service/counting')} />
           {isStartInferred && (
             <LinkButton
@@ -76,9 +77,9 @@ export function BalanceCard({ service, balance, today }) {
               onPress={() => openScreen('/service/form', { serviceId: service.id })}
             />
           )}
-        </Row>
-      </Column>
-    </Panel>
+        </FlexRow>
+      </FlexColumn>
+    </ContentCard>
   );
 }
 

@@ -5,8 +5,8 @@ import { MISSED_REASON_LABELS, SESSION_STATUS_LABELS } from '../../config/labels
 import { SPACING } from '../../theme/metrics';
 import { formatFullDate } from '../../utils/dateFormat';
 import { AppText } from '../ui/AppText';
-import { ChipRow, OptionChip } from '../ui/Chips';
-import { Column } from '../ui/Flex';
+import { ChipGroup, OptionChip } from '../ui/Chips';
+import { FlexColumn } from '../ui/Flex';
 import { Segments } from '../ui/Segments';
 
 const OUTCOME_LABELS = { ...SESSION_STATUS_LABELS, skipped: 'Skip' };
@@ -15,7 +15,7 @@ export const BatchDateRow = memo(function DateRow({ date, outcome, onChange }) {
   const dateLabel = formatFullDate(date);
   const { status, missedReason } = outcome;
   return (
-    <Column gap={6} style={styles.row}>
+    <FlexColumn gap={6} style={styles.row}>
       <AppText variant="strong">{dateLabel}</AppText>
       <Segments
         label={dateLabel}
@@ -25,7 +25,7 @@ export const BatchDateRow = memo(function DateRow({ date, outcome, onChange }) {
         value={status}
       />
       {status === 'missed' && (
-        <ChipRow>
+        <ChipGroup>
           {Object.entries(MISSED_REASON_LABELS).map(([reason, label]) => (
             <OptionChip
               isSelected={reason === missedReason}
@@ -36,9 +36,9 @@ export const BatchDateRow = memo(function DateRow({ date, outcome, onChange }) {
               }
             />
           ))}
-        </ChipRow>
+        </ChipGroup>
       )}
-    </Column>
+    </FlexColumn>
   );
 });
 

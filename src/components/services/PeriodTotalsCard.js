@@ -5,12 +5,12 @@ import { describePercentage } from '../../domain/serviceDescriptions';
 import { useQuery } from '../../hooks/useQuery';
 import { readPeriodTotals } from '../../services/minutes.service';
 import { formatMonthDay, formatMonthYear, formatPeriod, formatRange } from '../../utils/dateFormat';
-import { formatCount, formatNumber } from '../../utils/text';
+import { formatCount, formatDecimal } from '../../utils/text';
 import { MinutesChart } from '../charts/MinutesChart';
-import { LinkButton } from '../ui/ActionButton';
+import { LinkButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
 import { FigureTable } from '../ui/FigureTable';
-import { Panel } from '../ui/Panel';
+import { ContentCard } from '../ui/ContentCard';
 import { Segments } from '../ui/Segments';
 import { Stepper } from '../ui/Stepper';
 
@@ -21,9 +21,9 @@ const PERIODS_PER_PAGE = 12;
 function PeriodTable({ periodTotals, periodType, today }) {
   const rows = periodTotals.map((totals) => [
     formatPeriod(periodType, totals, today),
-    `${formatNumber(totals.deliveredMinutes)}/${formatNumber(totals.plannedMinutes)}`,
+    `${formatDecimal(totals.deliveredMinutes)}/${formatDecimal(totals.plannedMinutes)}`,
     describePercentage(totals),
-    formatNumber(totals.missedMinutes),
+    formatDecimal(totals.missedMinutes),
   ]);
   return (
     <FigureTable headings={['Dates', 'Delivered', 'Percent', 'Missed']} rows={rows.reverse()} />
@@ -51,7 +51,7 @@ export function PeriodTotalsCard({ service, range, today }) {
   }
 
   return (
-    <Panel>
+    <ContentCard>
       <Segments
         label="Totals"
         labels={PERIOD_TYPE_LABELS}
@@ -87,6 +87,6 @@ export function PeriodTotalsCard({ service, range, today }) {
       {isTableVisible && (
         <PeriodTable periodTotals={periodTotals} periodType={periodType} today={today} />
       )}
-    </Panel>
+    </ContentCard>
   );
 }

@@ -7,7 +7,7 @@ import { isPlanChanged } from '../../domain/serviceFormSchemas';
 import { TONES } from '../../theme/colors';
 import { ChoiceField, PickerField } from '../forms/fields';
 import { InlineNotice } from '../ui/InlineNotice';
-import { Panel } from '../ui/Panel';
+import { ContentCard } from '../ui/ContentCard';
 
 const CHANGE_KIND_LABELS = { correction: 'Fixing a mistake', amendment: 'The plan changed' };
 
@@ -40,7 +40,7 @@ export function PlanChangeFields({ service }) {
       ? 'Earlier dates keep the old plan.'
       : 'This service ends the day before, and a new one starts with any later sessions.';
   return (
-    <Panel tone={TONES.services}>
+    <ContentCard tone={TONES.services}>
       <ChoiceField
         deps={['changeDate']}
         hint={
@@ -54,6 +54,6 @@ export function PlanChangeFields({ service }) {
       {changeKind === 'amendment' && (
         <PickerField hint={amendmentHint} label="New plan starts" name="changeDate" />
       )}
-    </Panel>
+    </ContentCard>
   );
 }

@@ -2,16 +2,16 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { setServiceEnd } from '../../services/servicePlan.service';
 import { TONES } from '../../theme/colors';
 import { attemptWrite } from '../../utils/attemptWrite';
-import { formatDate } from '../../utils/dateFormat';
+import { formatMediumDate } from '../../utils/dateFormat';
 import { openScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toast';
-import { ChipRow, OptionChip } from '../ui/Chips';
+import { ChipGroup, OptionChip } from '../ui/Chips';
 import { InlineNotice } from '../ui/InlineNotice';
 
 export function ServiceActions({ service }) {
   const params = { serviceId: service.id };
   return (
-    <ChipRow>
+    <ChipGroup>
       <OptionChip
         label="Plans"
         onPress={() => openScreen('/service/plans', params)}
@@ -29,7 +29,7 @@ export function ServiceActions({ service }) {
           role="button"
         />
       )}
-    </ChipRow>
+    </ChipGroup>
   );
 }
 
@@ -49,7 +49,7 @@ export function EndedServiceNotice({ service }) {
       icon="stop-circle"
       message={
         service.endDate
-          ? `The last day of this service is ${formatDate(service.endDate)}.`
+          ? `The last day of this service is ${formatMediumDate(service.endDate)}.`
           : 'This service has ended.'
       }
       onAction={handleResume}

@@ -6,10 +6,10 @@ import { PALETTE, TONES } from '../../theme/colors';
 import { CARD_STYLE, SPACING } from '../../theme/metrics';
 import { formatShortDate } from '../../utils/dateFormat';
 import { openScreen } from '../../utils/navigation';
-import { formatMinutes, formatNumber, joinParts } from '../../utils/text';
+import { formatMinutes, formatDecimal, joinParts } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { StatusBadge } from '../ui/Badges';
-import { Column, Row } from '../ui/Flex';
+import { FlexColumn, FlexRow } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { MinutesBar } from './MinutesBar';
@@ -23,24 +23,24 @@ function describeDates(service, today) {
 
 function PeriodFigures({ totals }) {
   return (
-    <Column gap={6}>
-      <Row isSpread>
+    <FlexColumn gap={6}>
+      <FlexRow isSpread>
         <AppText color={PALETTE.secondaryText} style={styles.total}>
           <AppText color={TONES.services.figure} variant="figure">
-            {formatNumber(totals.deliveredMinutes)}
+            {formatDecimal(totals.deliveredMinutes)}
           </AppText>
           /{formatMinutes(totals.plannedMinutes)} ({describePercentage(totals)})
         </AppText>
         {totals.missedMinutes > 0 && (
           <StatusBadge
             icon="close"
-            label={`${formatNumber(totals.missedMinutes)} missed`}
+            label={`${formatDecimal(totals.missedMinutes)} missed`}
             tone={TONES.followUps}
           />
         )}
-      </Row>
+      </FlexRow>
       <MinutesBar totals={totals} />
-    </Column>
+    </FlexColumn>
   );
 }
 
@@ -48,14 +48,14 @@ export function ServiceCard({ entry, periodType, today }) {
   const { service, plan, totals } = entry;
   const hasEstimate = totals?.isEstimate && totals.plannedMinutes > 0;
   const detail = hasEstimate
-    ? `estimated ${formatNumber(totals.plannedMinutes)} a ${periodType}`
+    ? `estimated ${formatDecimal(totals.plannedMinutes)} a ${periodType}`
     : service.setting;
   return (
     <Touchable
       onPress={() => openScreen('/service/detail', { serviceId: service.id })}
       style={[CARD_STYLE, styles.card]}
     >
-      <Row>
+      <FlexRow>
         <View style={styles.text}>
           <AppText numberOfLines={3} variant="heading">
             {service.name}
@@ -65,7 +65,7 @@ export function ServiceCard({ entry, periodType, today }) {
           </AppText>
         </View>
         <Icon name="chevron-forward" size={18} />
-      </Row>
+      </FlexRow>
       {totals && <PeriodFigures totals={totals} />}
     </Touchable>
   );

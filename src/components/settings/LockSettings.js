@@ -4,7 +4,7 @@ import { TONES } from '../../theme/colors';
 import { showErrorToast } from '../../utils/toast';
 import { describeUnlockMethods } from '../lock/describeUnlockMethods';
 import { IconBadge } from '../ui/Badges';
-import { Panel } from '../ui/Panel';
+import { ContentCard } from '../ui/ContentCard';
 import { SwitchRow } from '../ui/SwitchRow';
 
 function describeLock(capability) {
@@ -24,7 +24,7 @@ export function LockSettings({ settings, onChange }) {
   }
 
   return (
-    <Panel>
+    <ContentCard>
       <SwitchRow
         description={describeLock(capability)}
         isDisabled={!capability?.hasPasscode}
@@ -33,6 +33,6 @@ export function LockSettings({ settings, onChange }) {
         onChange={toggleLock}
         value={settings.lockEnabled}
       />
-    </Panel>
+    </ContentCard>
   );
 }

@@ -6,7 +6,7 @@ import { NotificationsOffNotice } from '../followUps/NotificationsOffNotice';
 import { FieldFrame } from '../forms/FieldFrame';
 import { PickerButton } from '../forms/PickerButton';
 import { IconBadge } from '../ui/Badges';
-import { Panel } from '../ui/Panel';
+import { ContentCard } from '../ui/ContentCard';
 import { Segments } from '../ui/Segments';
 import { SwitchRow } from '../ui/SwitchRow';
 
@@ -22,7 +22,7 @@ export function ReminderSettings({ settings, onChange }) {
   }
 
   return (
-    <Panel>
+    <ContentCard>
       <SwitchRow
         description="Notifications for follow-ups"
         label="Reminders"
@@ -52,6 +52,6 @@ export function ReminderSettings({ settings, onChange }) {
           </FieldFrame>
         </>
       )}
-    </Panel>
+    </ContentCard>
   );
 }

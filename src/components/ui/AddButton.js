@@ -2,11 +2,11 @@ import { StyleSheet } from 'react-native';
 
 import { SHADOWS } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
-import { ActionButton } from './ActionButton';
+import { AppButton } from './AppButton';
 
 /** Floats over the bottom right corner of a tab's list. */
 export function AddButton({ label, onPress }) {
-  return <ActionButton icon="add" label={label} onPress={onPress} style={styles.button} />;
+  return <AppButton icon="add" label={label} onPress={onPress} style={styles.button} />;
 }
 
 const styles = StyleSheet.create({

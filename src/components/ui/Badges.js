@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PALETTE, TONES } from '../../theme/colors';
 import { RADII } from '../../theme/metrics';
-import { formatDayOfMonth, formatMonth } from '../../utils/dateFormat';
+import { formatDayOfMonth, formatShortMonth } from '../../utils/dateFormat';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -26,7 +26,7 @@ export function DateBadge({ date, tone }) {
   return (
     <View style={[styles.centered, styles.date, tone && { backgroundColor: tone.accent }]}>
       <AppText color={color} variant="overline">
-        {formatMonth(date)}
+        {formatShortMonth(date)}
       </AppText>
       <AppText color={color} variant="heading">
         {formatDayOfMonth(date)}

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PALETTE } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
-import { ActionButton } from './ActionButton';
+import { AppButton } from './AppButton';
 import { AppText } from './AppText';
 import { IconBadge } from './Badges';
 
@@ -31,7 +31,7 @@ export function CenteredMessage({
         {message}
       </AppText>
       {actionLabel && (
-        <ActionButton icon="add" label={actionLabel} onPress={onAction} style={styles.action} />
+        <AppButton icon="add" label={actionLabel} onPress={onAction} style={styles.action} />
       )}
       {children}
     </ScrollView>

@@ -27,7 +27,7 @@ export function OptionChip({ label, isSelected = false, role = 'radio', ...props
 }
 
 /** Wraps its chips, or with `isScrollable` keeps them on one line. */
-export function ChipRow({ isScrollable = false, children }) {
+export function ChipGroup({ isScrollable = false, children }) {
   if (!isScrollable) return <View style={[styles.row, styles.wrapping]}>{children}</View>;
   return (
     <ScrollView

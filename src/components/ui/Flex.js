@@ -2,12 +2,12 @@ import { View } from 'react-native';
 
 import { SPACING } from '../../theme/metrics';
 
-export function Column({ gap = SPACING.gap, style, ...props }) {
+export function FlexColumn({ gap = SPACING.gap, style, ...props }) {
   return <View style={[{ gap }, style]} {...props} />;
 }
 
 /** With `isSpread`, children move to both ends and wrap when enlarged text needs the room. */
-export function Row({
+export function FlexRow({
   gap = SPACING.tight,
   isSpread = false,
   isWrapping = isSpread,

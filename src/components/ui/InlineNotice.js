@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TONES } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
-import { LinkButton } from './ActionButton';
+import { LinkButton } from './AppButton';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 

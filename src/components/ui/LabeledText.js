@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
-import { RowGroup } from './Panel';
+import { RowGroup } from './ContentCard';
 
 /** A card of [label, text] `entries`. Entries without text are left out. */
 export function LabeledTextGroup({ entries }) {

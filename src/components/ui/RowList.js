@@ -3,7 +3,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { PALETTE } from '../../theme/colors';
 import { RADII, SCROLL_CLEARANCE, SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
-import { Panel } from './Panel';
+import { ContentCard } from './ContentCard';
 import { SectionHeading } from './SectionHeading';
 
 export const VIRTUAL_LIST_PROPS = {
@@ -29,11 +29,11 @@ export function RowCell({ index, rowCount, children }) {
   );
 }
 
-export function EmptyPanel({ text }) {
+export function EmptyCard({ text }) {
   return (
-    <Panel>
+    <ContentCard>
       <AppText color={PALETTE.secondaryText}>{text}</AppText>
-    </Panel>
+    </ContentCard>
   );
 }
 
@@ -55,7 +55,7 @@ export function RowList({ sections, header, footer, ...props }) {
       )}
       renderSectionFooter={({ section }) => (
         <View style={styles.sectionFooter}>
-          {section.data.length === 0 && <EmptyPanel text={section.emptyText} />}
+          {section.data.length === 0 && <EmptyCard text={section.emptyText} />}
           {section.footer}
         </View>
       )}

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { Row } from './Flex';
+import { FlexRow } from './Flex';
 
 export function SectionHeading({ title, accessory }) {
   return (
-    <Row isSpread style={styles.heading}>
+    <FlexRow isSpread style={styles.heading}>
       <AppText role="heading" style={styles.title} variant="heading">
         {title}
       </AppText>
       {accessory}
-    </Row>
+    </FlexRow>
   );
 }
 

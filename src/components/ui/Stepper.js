@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { PALETTE, TONES } from '../../theme/colors';
-import { IconButton } from './ActionButton';
+import { IconButton } from './AppButton';
 import { AppText } from './AppText';
-import { Row } from './Flex';
+import { FlexRow } from './Flex';
 
 function StepButton({ icon, label, onPress }) {
   const color = onPress ? TONES.brand.accent : PALETTE.chipBorder;
@@ -22,13 +22,13 @@ function StepButton({ icon, label, onPress }) {
 /** A direction without a handler is disabled. */
 export function Stepper({ label, previousLabel, nextLabel, onPrevious, onNext }) {
   return (
-    <Row gap={0} style={styles.stepper}>
+    <FlexRow gap={0} style={styles.stepper}>
       <StepButton icon="chevron-back" label={previousLabel} onPress={onPrevious} />
       <AppText aria-live="polite" style={styles.label} variant="strong">
         {label}
       </AppText>
       <StepButton icon="chevron-forward" label={nextLabel} onPress={onNext} />
-    </Row>
+    </FlexRow>
   );
 }
 

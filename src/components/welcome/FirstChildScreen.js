@@ -3,9 +3,9 @@ import { TONES } from '../../theme/colors';
 import { openScreen } from '../../utils/navigation';
 import { ImportDialogs } from '../export/ImportDialogs';
 import { ScreenFrame } from '../layout/ScreenFrame';
-import { ActionButton } from '../ui/ActionButton';
+import { AppButton } from '../ui/AppButton';
 import { CenteredMessage } from '../ui/CenteredMessage';
-import { Column } from '../ui/Flex';
+import { FlexColumn } from '../ui/Flex';
 
 export function FirstChildScreen() {
   const backupImport = useBackupImport();
@@ -17,14 +17,10 @@ export function FirstChildScreen() {
         title="Who are these records for?"
         tone={TONES.brand}
       >
-        <Column style={{ alignSelf: 'stretch', marginTop: 16 }}>
-          <ActionButton label="Create child profile" onPress={() => openScreen('/child/form')} />
-          <ActionButton
-            label="Import backup"
-            onPress={backupImport.pickBackup}
-            variant="outlined"
-          />
-        </Column>
+        <FlexColumn style={{ alignSelf: 'stretch', marginTop: 16 }}>
+          <AppButton label="Create child profile" onPress={() => openScreen('/child/form')} />
+          <AppButton label="Import backup" onPress={backupImport.pickBackup} variant="outlined" />
+        </FlexColumn>
       </CenteredMessage>
       <ImportDialogs backupImport={backupImport} />
     </ScreenFrame>

@@ -7,22 +7,22 @@ import { PALETTE, TONES } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import { attemptWrite } from '../../utils/attemptWrite';
 import { ScreenFrame } from '../layout/ScreenFrame';
-import { ActionButton } from '../ui/ActionButton';
+import { AppButton } from '../ui/AppButton';
 import { AppLogo } from '../ui/AppLogo';
 import { AppText } from '../ui/AppText';
 import { IconBadge } from '../ui/Badges';
-import { Column, Row } from '../ui/Flex';
-import { Panel } from '../ui/Panel';
+import { FlexColumn, FlexRow } from '../ui/Flex';
+import { ContentCard } from '../ui/ContentCard';
 
 function Benefit({ icon, tone, title, description }) {
   return (
-    <Row gap={SPACING.gap}>
+    <FlexRow gap={SPACING.gap}>
       <IconBadge icon={icon} size={40} tone={tone} />
       <View style={styles.benefitText}>
         <AppText variant="strong">{title}</AppText>
         <AppText variant="caption">{description}</AppText>
       </View>
-    </Row>
+    </FlexRow>
   );
 }
 
@@ -34,10 +34,10 @@ export function WelcomeScreen() {
   }
 
   return (
-    <ScreenFrame footer={<ActionButton label="I understand" onPress={acceptDisclaimer} />}>
+    <ScreenFrame footer={<AppButton label="I understand" onPress={acceptDisclaimer} />}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.topSpacer} />
-        <Column gap={18} style={styles.introduction}>
+        <FlexColumn gap={18} style={styles.introduction}>
           <AppLogo />
           <AppText role="heading" variant="display">
             Your child’s IEP records, in one private place
@@ -60,13 +60,13 @@ export function WelcomeScreen() {
             title="Stays on this phone"
             tone={TONES.brand}
           />
-        </Column>
-        <Panel style={styles.disclaimer}>
+        </FlexColumn>
+        <ContentCard style={styles.disclaimer}>
           <AppText role="heading" variant="strong">
             Before you start
           </AppText>
           <AppText color={PALETTE.secondaryText}>{DISCLAIMER}</AppText>
-        </Panel>
+        </ContentCard>
       </ScrollView>
     </ScreenFrame>
   );

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { formatNumber } from '../../utils/text';
+import { formatDecimal } from '../../utils/text';
 import { AppText } from './AppText';
 
 /** A large number above its label. A null `value` shows a dash. */
-export function Figure({ value, label, tone, style }) {
-  const text = value === null ? '–' : formatNumber(value);
+export function KeyFigure({ value, label, tone, style }) {
+  const text = value === null ? '–' : formatDecimal(value);
   return (
     <View
       accessible

@@ -10,18 +10,18 @@ import { BusyOverlay } from '../dialogs/BusyOverlay';
 import { FieldFrame } from '../forms/FieldFrame';
 import { CheckboxChips } from '../forms/fields';
 import { RangeSelector } from '../forms/RangeSelector';
-import { ActionButton } from '../ui/ActionButton';
+import { AppButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
 import { IconBadge } from '../ui/Badges';
-import { Row } from '../ui/Flex';
-import { Panel } from '../ui/Panel';
+import { FlexRow } from '../ui/Flex';
+import { ContentCard } from '../ui/ContentCard';
 import { SwitchRow } from '../ui/SwitchRow';
 
 const DEFAULT_SECTION_KEYS = Object.keys(SUMMARY_SECTION_LABELS).filter(
   (key) => key !== 'contactLog',
 );
 
-export function SummaryCard({ child, pastSchoolYears, lastMeetingDate, today }) {
+export function PdfSummaryCard({ child, pastSchoolYears, lastMeetingDate, today }) {
   const { busyMessage, sharePdf } = usePdfSharing();
   const [sectionKeys, setSectionKeys] = useState(DEFAULT_SECTION_KEYS);
   // The summary is made to be shared, so private notes are left out until the parent asks.
@@ -45,8 +45,8 @@ export function SummaryCard({ child, pastSchoolYears, lastMeetingDate, today }) 
   }
 
   return (
-    <Panel>
-      <Row gap={12}>
+    <ContentCard>
+      <FlexRow gap={12}>
         <IconBadge icon="document-text" tone={TONES.brand} />
         <View style={{ flex: 1 }}>
           <AppText role="heading" variant="strong">
@@ -54,7 +54,7 @@ export function SummaryCard({ child, pastSchoolYears, lastMeetingDate, today }) 
           </AppText>
           <AppText variant="caption">To bring to a meeting or send ahead</AppText>
         </View>
-      </Row>
+      </FlexRow>
       <FieldFrame label="Dates">
         <RangeSelector isScrollable={pastSchoolYears.length > 2} selection={selection} />
       </FieldFrame>
@@ -71,12 +71,12 @@ export function SummaryCard({ child, pastSchoolYears, lastMeetingDate, today }) 
         onChange={setIncludesNotes}
         value={includesNotes}
       />
-      <ActionButton
+      <AppButton
         isDisabled={!range || sectionKeys.length === 0}
         label="Create PDF"
         onPress={createPdf}
       />
       {busyMessage && <BusyOverlay message={busyMessage} />}
-    </Panel>
+    </ContentCard>
   );
 }

@@ -19,7 +19,7 @@ function getColors(variant, tone, isDisabled) {
 }
 
 /** `variant` is 'filled', 'outlined' or 'text'. */
-export function ActionButton({
+export function AppButton({
   label,
   icon,
   variant = 'filled',
@@ -49,7 +49,7 @@ export function ActionButton({
 
 /** A text button whose label lines up with the surrounding text. */
 export function LinkButton({ style, ...props }) {
-  return <ActionButton style={[styles.link, style]} variant="text" {...props} />;
+  return <AppButton style={[styles.link, style]} variant="text" {...props} />;
 }
 
 export function IconButton({ icon, label, color = PALETTE.text, size = 24, style, ...props }) {

@@ -50,7 +50,7 @@ function TabButton({ area, isSelected, hasLabel, overdueCount, onPress }) {
   );
 }
 
-export function TabBar({ state, navigation, childId }) {
+export function MainTabBar({ state, navigation, childId }) {
   const { overdue } = useQuery(countOpenFollowUps, childId, useToday());
   const { width, fontScale } = useWindowDimensions();
   const { right, bottom, left } = useSafeAreaInsets();

@@ -9,7 +9,7 @@ export function getTintStyle(tone) {
 }
 
 /** A padded card. With a `tone` it is a summary tile, with that tint and a top edge. */
-export function Panel({ tone, style, ...props }) {
+export function ContentCard({ tone, style, ...props }) {
   return <View style={[CARD_STYLE, styles.padded, tone && getTintStyle(tone), style]} {...props} />;
 }
 
