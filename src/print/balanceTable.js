@@ -9,7 +9,7 @@ import { html } from './html';
 const FIGURE_KEYS = Object.keys(BALANCE_LABELS);
 const COLUMNS = [
   { heading: 'Service and dates counted' },
-  ...Object.values(BALANCE_LABELS).map((heading) => ({ heading, className: 'number' })),
+  ...Object.values(BALANCE_LABELS).map((heading) => ({ heading, className: 'number balance' })),
 ];
 
 function renderFigure(balance, key) {

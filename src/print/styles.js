@@ -2,7 +2,8 @@ import { PRINT_COLORS } from '../theme/colors';
 import { html } from './html';
 
 // Android and browsers take page margins from @page; the printing adapter sets them on iOS.
-// The ::after block keeps a heading with its content on iOS, which ignores `break-after`.
+// The @supports block matches iOS only, which ignores `break-after`. It keeps a heading with its
+// content there; in Chromium it would split table rows.
 export const PRINT_STYLES = html`<style>
   @page {
     size: letter;
@@ -25,7 +26,9 @@ export const PRINT_STYLES = html`<style>
   h3 { margin: 11pt 0 2pt; font-size: 11pt; }
   h4 { margin: 7pt 0 1pt; font-size: 9.5pt; }
   h2, h3, h4 { break-after: avoid; break-inside: avoid; }
-  h3::after, h4::after { content: ''; display: block; height: 28pt; margin-bottom: -28pt; }
+  @supports (-webkit-touch-callout: none) {
+    h3::after, h4::after { content: ''; display: block; height: 28pt; margin-bottom: -28pt; }
+  }
   p, ul { margin: 2pt 0; }
   ul { padding-left: 14pt; }
   table { width: 100%; margin: 4pt 0; border-collapse: collapse; font-size: 9.5pt; }
@@ -38,7 +41,7 @@ export const PRINT_STYLES = html`<style>
   .number { text-align: right; font-variant-numeric: tabular-nums; }
   .number + td:not(.number), .number + th:not(.number) { padding-left: 10pt; }
   td.number, td.compact { width: 1%; white-space: nowrap; }
-  th.number { min-width: 48pt; }
+  th.balance { min-width: 48pt; }
   td.compact:not(:last-child) { padding-right: 14pt; }
   th.compact { white-space: nowrap; }
   .wide { width: 60%; }

@@ -15,7 +15,7 @@ const UNDO_TONE = { accent: PALETTE.inverseLink };
 /** `toastTop` is the distance from the window's bottom to the top of the visible toast, or 0. */
 const ToastLayoutContext = createContext({ toastTop: 0, setBarHeight() {} });
 
-function ToastMessage({ type, text1, isVisible, hide, props, onLayout }) {
+function ToastMessage({ type, text1, isVisible, hide, props, bottomOffset, onLayout }) {
   if (!isVisible) return null;
   const isError = type === 'error';
 
@@ -25,7 +25,10 @@ function ToastMessage({ type, text1, isVisible, hide, props, onLayout }) {
   }
 
   return (
-    <View onLayout={onLayout} style={[styles.toast, isError && styles.error]}>
+    <View
+      onLayout={onLayout}
+      style={[styles.toast, isError && styles.error, { marginBottom: bottomOffset }]}
+    >
       <Icon color={PALETTE.inverseText} name={isError ? 'alert-circle' : 'checkmark-circle'} />
       <AppText color={PALETTE.inverseText} role="alert" style={styles.message}>
         {text1}
@@ -45,9 +48,14 @@ export function ToastHost({ children }) {
   const toastTop = isVisible ? bottomOffset + height + SPACING.tight : 0;
   const layout = useMemo(() => ({ toastTop, setBarHeight }), [toastTop]);
 
+  // The library fixes its own offset when a toast is shown, but the screen below may then change.
   function renderToast(toast) {
     return (
-      <ToastMessage {...toast} onLayout={(event) => setHeight(event.nativeEvent.layout.height)} />
+      <ToastMessage
+        {...toast}
+        bottomOffset={bottomOffset}
+        onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      />
     );
   }
 
@@ -56,7 +64,7 @@ export function ToastHost({ children }) {
       {children}
       <Toast
         avoidKeyboard={false}
-        bottomOffset={bottomOffset}
+        bottomOffset={0}
         config={{ success: renderToast, error: renderToast }}
         onHide={() => setIsVisible(false)}
         onShow={() => setIsVisible(true)}

@@ -42,6 +42,7 @@ export function WelcomeScreen() {
           <AppText role="heading" variant="display">
             Your child’s IEP records, in one private place
           </AppText>
+          <View style={styles.headlineSpacer} />
           <Benefit
             description="Compare what was planned with what happened."
             icon="time"
@@ -74,7 +75,8 @@ export function WelcomeScreen() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: SPACING.edge },
-  topSpacer: { flexGrow: 1 },
+  topSpacer: { flexGrow: 1, maxHeight: 44 },
+  headlineSpacer: { flexGrow: 1, marginVertical: -9, maxHeight: 20 },
   introduction: { flexGrow: 3, paddingBottom: SPACING.edge, paddingHorizontal: SPACING.tight },
   benefitText: { flex: 1 },
   disclaimer: { backgroundColor: TONES.brand.tint, borderColor: TONES.brand.outline, gap: 2 },
