@@ -3,7 +3,7 @@ import { SectionList } from 'react-native';
 
 import { TabFrame } from '../../src/components/layout/TabFrame';
 import { ServiceCard } from '../../src/components/services/ServiceCard';
-import { LinkButton } from '../../src/components/ui/AppButton';
+import { AppButton, LinkButton } from '../../src/components/ui/AppButton';
 import { AddButton } from '../../src/components/ui/AddButton';
 import { CenteredMessage } from '../../src/components/ui/CenteredMessage';
 import { FlexColumn } from '../../src/components/ui/Flex';
@@ -66,6 +66,7 @@ export default function ServicesTab() {
   const today = useToday();
   const [periodType, setPeriodType] = useState('week');
   const [selectedDate, setSelectedDate] = useState(null);
+  const [isHistoryVisible, setIsHistoryVisible] = useState(false);
   const date = selectedDate ?? today;
   const { currentEntries, endedEntries } = useQuery(
     getServicesOverview,
@@ -76,14 +77,19 @@ export default function ServicesTab() {
   );
 
   const openForm = () => openScreen('/service/form', { childId: child.id });
+  const visibleEndedEntries = endedEntries.filter(
+    ({ service, totals }) =>
+      isHistoryVisible || totals || !service.endDate || service.endDate >= child.schoolYearStart,
+  );
+  const hasHiddenEntries = visibleEndedEntries.length < endedEntries.length;
   const sections = [
     { data: currentEntries },
-    { title: 'Ended services', data: endedEntries },
+    { title: 'Ended services', data: visibleEndedEntries },
   ].filter(({ data }) => data.length > 0);
 
   return (
     <TabFrame area={AREAS.services} child={child}>
-      {sections.length === 0 ? (
+      {currentEntries.length + endedEntries.length === 0 ? (
         <CenteredMessage
           {...AREAS.services}
           actionLabel="Add service"
@@ -97,6 +103,15 @@ export default function ServicesTab() {
             {...VIRTUAL_LIST_PROPS}
             initialNumToRender={6}
             keyExtractor={(entry) => entry.service.id}
+            ListFooterComponent={
+              hasHiddenEntries ? (
+                <AppButton
+                  label="Show services from earlier years"
+                  onPress={() => setIsHistoryVisible(true)}
+                  variant="text"
+                />
+              ) : null
+            }
             ListHeaderComponent={
               <PeriodSelector
                 date={date}

@@ -1,3 +1,7 @@
+import fs from 'node:fs';
+
+import { test } from '@playwright/test';
+
 export const TODAY = '2027-01-14';
 
 /** Drives the browser preview by role and name, for browser tests, screenshots and the benchmark. */
@@ -51,11 +55,10 @@ export class PreviewPage {
     const chooserPromise = this.page.waitForEvent('filechooser');
     await this.press(/^Import backup/);
     const chooser = await chooserPromise;
-    await chooser.setFiles({
-      name: 'backup.json',
-      mimeType: 'application/json',
-      buffer: Buffer.from(text),
-    });
+    // A path, unlike a buffer, is not decoded by a script in the page, which the benchmark would count.
+    const filePath = test.info().outputPath('backup.json');
+    fs.writeFileSync(filePath, text);
+    await chooser.setFiles(filePath);
   }
 
   /** Goes from a fresh install to Home with the records of the backup `text`. */

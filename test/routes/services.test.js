@@ -54,6 +54,15 @@ test('the month view labels a converted weekly plan as an estimate', async () =>
   expect(screen.getByText('60 min a week · estimated 260 a month')).toBeOnTheScreen();
 });
 
+test('a service that ended in an earlier school year is listed on request', async () => {
+  await renderApp(buildDataset({ services: [{ endDate: '2026-06-12', active: false }] }));
+  await openTab('Services');
+
+  await press('Show services from earlier years');
+
+  expect(getControl(/^Speech/)).toBeOnTheScreen();
+});
+
 test('the figures table marks a closed week', async () => {
   await renderService({ services: [{ startDate: '2026-12-14' }], schoolBreaks: [{}] });
 
